@@ -1,0 +1,66 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const VIEWS = ['navigation', 'screens', 'components', 'questions'];
+const APP = [...VIEWS, 'stores', 'sync', 'models', 'device', 'map', 'utils', 'locales'];
+const forbid = (target, from, except) => ({ target, from, ...(except && { except }) });
+
+// Imports point one way: screens → stores → sync and models → device.
+const zones = [
+  forbid(['components', 'questions', 'map'], ['navigation', 'screens']),
+  forbid('stores', VIEWS),
+  forbid(['sync', 'models'], [...VIEWS, 'stores']),
+  forbid('models', 'sync'),
+  forbid(['device', 'utils', 'locales'], [...VIEWS, 'stores', 'sync', 'models', 'map']),
+  forbid(APP, 'functions', ['./engine', './contract']),
+  forbid([...APP, 'functions'], ['test', 'e2e', 'bench', 'scripts', 'demo']),
+  forbid('functions', APP),
+  forbid('functions/engine', 'functions', ['./engine']),
+  forbid('functions/contract', 'functions', ['./engine', './contract']),
+];
+
+const banPackages = (regex, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
+});
+
+export default defineConfig(
+  globalIgnores(['.local', '.expo', 'dist', 'android', 'ios', '**/generated']),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/ignore': ['node_modules', '\\.json$'] },
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      // The resolver cannot read a package's "exports"; the builds catch a missing package.
+      'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
+      'no-console': ['error', { allow: ['error'] }],
+      'no-eval': 'error',
+      'no-new-func': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: APP.map((folder) => `${folder}/**`),
+    rules: banPackages('^firebase(/|$)', 'Only sync/ talks to Firebase.'),
+  },
+  {
+    files: ['sync/**', 'functions/**'],
+    rules: banPackages('^(react|react-native|zustand)$', 'This layer has no user interface.'),
+  },
+  {
+    files: ['models/**', 'functions/{engine,contract}/**'],
+    rules: banPackages('^(node:|firebase|react|expo|zustand)', 'This layer is plain JavaScript.'),
+  },
+  {
+    files: ['{scripts,bench,demo,test,e2e,functions}/**', '**/*.cjs', '*.config.js'],
+    ignores: ['functions/{engine,contract}/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['{scripts,bench}/**'], rules: { 'no-console': 'off' } },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+);

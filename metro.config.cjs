@@ -1,0 +1,11 @@
+const { getConfig } = require('expo/config');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The web build inlines the settings that it reads, so a cached module must not outlive them.
+const { webUrl, ...webSettings } = getConfig(__dirname).exp.extra;
+config.cacheVersion = JSON.stringify(webSettings);
+config.resolver.blockList = [config.resolver.blockList].flat().concat(/\/bench\/peers\//);
+
+module.exports = config;

@@ -1,0 +1,26 @@
+import { onStop, runCommand } from './lib/command.js';
+import { startEmulators } from './lib/emulators.js';
+import { localPath, ports, webUrl } from './lib/environment.js';
+import { prepareProject } from './lib/install.js';
+import { requireFreePorts, requireJava } from './lib/requirements.js';
+import { serveWeb } from './lib/webServer.js';
+
+async function start() {
+  requireJava();
+  await requireFreePorts(Object.values(ports));
+  await prepareProject();
+  const [emulators] = await Promise.all([
+    startEmulators({ dataFolder: localPath('data') }),
+    serveWeb(),
+  ]);
+  onStop(() => console.log('\nSaving the data and stopping…'));
+
+  const { DEMO_EMAILS, DEMO_PASSWORD, seedDemoOnce } = await import('../demo/seed.js');
+  await seedDemoOnce();
+  console.log(`\nOpen ${webUrl} and sign in with the password ${DEMO_PASSWORD} as:`);
+  for (const email of DEMO_EMAILS) console.log(`  ${email}`);
+  console.log('\nCtrl-C stops everything and keeps the data.');
+  await emulators.stayRunning();
+}
+
+runCommand(start, { interruptedCode: 0 });
