@@ -1,0 +1,4 @@
+export const membershipsOf = (userId) => ({
+  collection: 'members',
+  where: [['user_id', '==', userId]],
+});

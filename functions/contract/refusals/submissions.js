@@ -1,0 +1,3 @@
+export default {
+  survey_closed: 'Survey closed',
+};

@@ -1,0 +1,41 @@
+const KB = 1000;
+const MB = 1000 * KB;
+const KiB = 1024;
+const MiB = 1024 * KiB;
+
+/** Every limit that a user can meet. docs/limits.md explains them. */
+export const LIMITS = {
+  formQuestions: 10_000,
+  formChoices: 100_000,
+  formPackedBytes: 900 * KB,
+  formUnpackedBytes: 50 * MB,
+  formDepth: 100,
+
+  expressionLength: 10_000,
+  expressionDepth: 200,
+
+  answerBytes: 900 * KB,
+  repeatInstances: 1000,
+
+  workbookBytes: 20 * MB,
+  workbookUnpackedBytes: 200 * MB,
+
+  fileBytes: 100 * MB,
+  fileChunkBytes: 256 * KiB,
+  fileRangeBytes: 4 * MiB,
+  photoSidePixels: 1600,
+  photoQuality: 0.7,
+  videoSeconds: 120,
+  audioSeconds: 600,
+  lowStorageBytes: 200 * MB,
+  gpsAccuracyMetres: 50,
+
+  batchRecords: 20,
+  batchBytes: 1 * MB,
+
+  nameLength: 200,
+  passwordLength: 8,
+  offlineDays: 30,
+  invitationDays: 14,
+  invitationRows: 5000,
+};

@@ -1,0 +1,3 @@
+import { callable } from '../core/callable.js';
+
+export const dataExports = callable({});
