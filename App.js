@@ -1,0 +1,47 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ConfirmHost from './components/ConfirmHost';
+import CrashBoundary from './components/CrashBoundary';
+import Loading from './components/Loading';
+import ToastHost from './components/ToastHost';
+import Navigator from './navigation/Navigator';
+import { watchConnection } from './stores/connection';
+import { restoreSession, watchSignIn } from './stores/session';
+import { restoreSettings } from './stores/settings';
+import { useLoad } from './stores/useLoad';
+import { fontFiles } from './theme';
+
+const restore = () => Promise.all([restoreSettings(), restoreSession()]);
+
+function Started() {
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchSignIn(), []);
+  return (
+    <>
+      <Navigator />
+      <ConfirmHost />
+      <ToastHost />
+    </>
+  );
+}
+
+function Starting() {
+  const [fontsLoaded, fontError] = useFonts({ ...fontFiles, ...Ionicons.font });
+  const { loading, error } = useLoad(restore);
+  if (error ?? fontError) throw error ?? fontError;
+  return fontsLoaded && !loading ? <Started /> : <Loading />;
+}
+
+export default function App() {
+  return (
+    <SafeAreaProvider>
+      <StatusBar />
+      <CrashBoundary>
+        <Starting />
+      </CrashBoundary>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,53 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useTranslator } from '../stores/settings';
+import { colors, RADIUS, shared, space } from '../theme';
+import IconButton from './IconButton';
+import Text from './Text';
+
+/** Open for as long as it is rendered. iOS shows one at a time, so close it before the next. */
+export default function Dialog({ title, onClose, actions, width = 480, scroll = true, children }) {
+  const { t } = useTranslator();
+  const screen = useWindowDimensions();
+  return (
+    <Modal
+      isVisible
+      avoidKeyboard
+      aria-label={title}
+      animationIn="fadeIn"
+      animationInTiming={1}
+      backdropTransitionInTiming={1}
+      backdropOpacity={0.5}
+      deviceWidth={screen.width}
+      deviceHeight={screen.height}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      style={styles.modal}
+    >
+      <View style={[styles.dialog, { maxWidth: width }]}>
+        <View style={[shared.row, styles.header]}>
+          <Text variant="heading" style={shared.fill}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+        </View>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[shared.shrink, styles.body]}>{children}</View>
+        )}
+        {actions && <View style={[shared.wrap, styles.actions]}>{actions}</View>}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: space.lg, alignItems: 'center' },
+  dialog: { width: '100%', maxHeight: '90%', borderRadius: RADIUS, backgroundColor: colors.card },
+  header: { paddingStart: space.lg, paddingEnd: space.xs, paddingTop: space.xs },
+  body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
+  actions: { justifyContent: 'flex-end', padding: space.lg, paddingTop: 0 },
+});

@@ -1,0 +1,16 @@
+import { Text as NativeText } from 'react-native';
+import { colors, typography } from '../theme';
+
+const HEADING_LEVELS = { title: 1, heading: 2 };
+
+/** `variant` names a style of `typography`, and `color` one of `colors`. */
+export default function Text({ variant = 'body', color = 'text', style, ...props }) {
+  const level = HEADING_LEVELS[variant];
+  return (
+    <NativeText
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[typography[variant], { color: colors[color] }, style]}
+      {...props}
+    />
+  );
+}

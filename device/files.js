@@ -1,0 +1,106 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+
+// A move that overwrites deletes its target first. So a new file is written as PARTIAL and
+// renamed to WHOLE before it replaces the old one, and the next reader finishes a cut-off move.
+const PARTIAL = '.partial';
+const WHOLE = '.whole';
+
+const fileAt = (path) => new File(Paths.document, path);
+const folderAt = (path) => new Directory(Paths.document, path);
+
+function settled(path) {
+  const replacement = fileAt(path + WHOLE);
+  if (replacement.exists) replacement.moveSync(fileAt(path), { overwrite: true });
+  return fileAt(path);
+}
+
+function withFolder(file) {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+/** A file outside our storage, such as a capture or a picked document, read by range. */
+export async function openUri(uri) {
+  const file = new File(uri);
+  return {
+    uri,
+    size: file.size,
+    async read(start, length) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(Math.max(0, Math.min(length, handle.size - start)));
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}
+
+/** Lasting files, by relative path: iOS moves the app's folder on update. A missing one is null. */
+export const files = {
+  /** Replaces the file with a text or bytes, wholly or not at all. */
+  async write(path, content) {
+    const partial = withFolder(fileAt(path + PARTIAL));
+    partial.write(content);
+    partial.moveSync(fileAt(path + WHOLE), { overwrite: true });
+    settled(path);
+  },
+
+  async append(path, bytes) {
+    withFolder(settled(path)).write(bytes, { append: true });
+  },
+
+  /** Moves a capture in from the cache folder, which the system may empty. */
+  adopt: async (path, uri) => new File(uri).move(withFolder(settled(path)), { overwrite: true }),
+
+  async readText(path) {
+    const file = settled(path);
+    return file.exists ? file.textSync() : null;
+  },
+
+  async readBytes(path) {
+    const file = settled(path);
+    return file.exists ? file.bytesSync() : null;
+  },
+
+  /** `{ size, read(start, length) }`, for a file that should never be whole in memory. */
+  async open(path) {
+    const file = settled(path);
+    return file.exists ? openUri(file.uri) : null;
+  },
+
+  /** An address that an image or player can show. Pass it to `releaseUrl` afterwards. */
+  async url(path) {
+    const file = settled(path);
+    return file.exists ? file.uri : null;
+  },
+
+  releaseUrl() {},
+
+  /** The names of the files directly in a folder. */
+  async list(path) {
+    const folder = folderAt(path);
+    const names = (folder.exists ? folder.list() : [])
+      .filter((entry) => entry instanceof File && !entry.name.endsWith(PARTIAL))
+      .map(({ name }) => (name.endsWith(WHOLE) ? name.slice(0, -WHOLE.length) : name));
+    return [...new Set(names)];
+  },
+
+  async remove(path) {
+    const file = settled(path);
+    if (file.exists) file.delete();
+  },
+
+  async removeFolder(path) {
+    const folder = folderAt(path);
+    if (folder.exists) folder.delete();
+  },
+
+  async folderBytes(path) {
+    const folder = folderAt(path);
+    return folder.exists ? folder.size : 0;
+  },
+
+  freeBytes: async () => Paths.availableDiskSpace,
+};

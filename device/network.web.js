@@ -1,0 +1,9 @@
+// In Chromium NetInfo hears only of changes in the link's quality, not of going offline.
+export function watchNetwork(listener) {
+  const report = () => listener(navigator.onLine);
+  const watching = new AbortController();
+  for (const event of ['online', 'offline'])
+    window.addEventListener(event, report, { signal: watching.signal });
+  report();
+  return () => watching.abort();
+}

@@ -1,0 +1,36 @@
+import { getStateFromPath } from '@react-navigation/native';
+import { config } from '../device/config';
+import { firstRouteName, isReachable } from './access';
+import { ROUTES } from './routes';
+
+const screens = Object.fromEntries(ROUTES.map(({ name, path }) => [name, path]));
+
+let isLaunching = true;
+// A link that needs a sign-in or an org waits here until the user has one.
+let waitingRoute = null;
+
+function stackOn(route, session) {
+  const first = { name: firstRouteName(session) };
+  const definition = ROUTES.find(({ name }) => name === route?.name);
+  const reachable = definition && isReachable(definition, session);
+  waitingRoute = definition && !reachable && definition.access !== 'signedOut' ? route : null;
+  if (!reachable) return { routes: [first] };
+  return route.name === first.name ? { routes: [route] } : { index: 1, routes: [first, route] };
+}
+
+/** Turns a URL into a stack that has the user's first screen at its foot. */
+export const linkingFor = (session) => ({
+  prefixes: [`${config.scheme}://`, config.webUrl],
+  config: { screens, initialRouteName: firstRouteName(session) },
+  getStateFromPath(path) {
+    const isRoot = /^\/?(\?|$)/.test(path);
+    return stackOn(isRoot ? null : getStateFromPath(path, { screens })?.routes[0], session);
+  },
+});
+
+/** At launch the URL decides. A new user or org starts afresh, not on the last one's screen. */
+export function startingState(session) {
+  if (!isLaunching) return stackOn(waitingRoute, session);
+  isLaunching = false;
+  return undefined;
+}

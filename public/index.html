@@ -1,0 +1,41 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="theme-color" content="#FFAC32" />
+    <meta name="color-scheme" content="light dark" />
+    <!-- When a connection drops, Firestore would load a test picture from google.com. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="img-src 'self' blob: data:; object-src 'none'; base-uri 'none'"
+    />
+    <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>This app needs JavaScript.</noscript>
+    <div id="root"></div>
+    <script>
+      addEventListener('load', () => navigator.serviceWorker.register('/service-worker.js'));
+    </script>
+  </body>
+</html>

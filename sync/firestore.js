@@ -1,0 +1,48 @@
+import * as sdk from 'firebase/firestore';
+import { app, emulators } from '../firebase';
+import { fromFirebase, rethrow } from './firebaseErrors';
+
+export const db = sdk.getFirestore(app);
+if (emulators) sdk.connectFirestoreEmulator(db, emulators.host, emulators.firestore);
+
+function buildQuery({ collection, where = [], orderBy = [], startAfter, limit }) {
+  return sdk.query(
+    sdk.collection(db, collection),
+    ...where.map((filter) => sdk.where(...filter)),
+    ...orderBy.map((order) => sdk.orderBy(...order)),
+    ...(startAfter ? [sdk.startAfter(...startAfter)] : []),
+    ...(limit ? [sdk.limit(limit)] : []),
+  );
+}
+
+const fieldsOf = (snapshot) =>
+  snapshot.exists() ? { doc_id: snapshot.id, ...snapshot.data() } : null;
+
+// Offline the SDK answers from an empty cache, which would read as "there is nothing".
+function watch(target, read, onData, onError) {
+  return sdk.onSnapshot(
+    target,
+    { includeMetadataChanges: true },
+    {
+      next(snapshot) {
+        if (!snapshot.metadata.fromCache) onData(read(snapshot));
+      },
+      error: (error) => onError(fromFirebase(error)),
+    },
+  );
+}
+
+export const readDoc = (collection, id) =>
+  sdk.getDocFromServer(sdk.doc(db, collection, id)).then(fieldsOf, rethrow);
+
+export const readDocs = (query) =>
+  sdk.getDocsFromServer(buildQuery(query)).then(({ docs }) => docs.map(fieldsOf), rethrow);
+
+export const countDocs = (query) =>
+  sdk.getCountFromServer(buildQuery(query)).then((result) => result.data().count, rethrow);
+
+export const watchDoc = (collection, id, onData, onError) =>
+  watch(sdk.doc(db, collection, id), fieldsOf, onData, onError);
+
+export const watchDocs = (query, onData, onError) =>
+  watch(buildQuery(query), ({ docs }) => docs.map(fieldsOf), onData, onError);
