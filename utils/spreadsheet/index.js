@@ -1,0 +1,25 @@
+import { LIMITS } from '../../functions/engine/limits.js';
+import { AppError } from '../AppError.js';
+import { readCsvRows } from './csvRows.js';
+import { readWorkbook } from './workbook.js';
+
+export { plainName } from './rows.js';
+
+/** Refuses a file by its size alone, before it is read into memory. */
+export function checkFileSize({ name, size }) {
+  if (size > LIMITS.workbookBytes)
+    throw new AppError('workbook_too_large', { file: name, limit: LIMITS.workbookBytes / 1e6 });
+}
+
+/**
+ * The sheets of an .xlsx or .csv file, each `{ name, rows }`, or an AppError that names the cause.
+ * A row is `{ number, cells, broken }`: Excel's own row number, its cells as trimmed text, and
+ * the indexes of cells whose formula has no result. Empty rows are left out. `only` lists the
+ * plain names of the sheets to read.
+ */
+export function readSheets(bytes, file, { only } = {}) {
+  checkFileSize({ name: file, size: bytes.length });
+  return /\.(csv|tsv|txt)$/i.test(file)
+    ? [{ name: file, rows: readCsvRows(bytes, file) }]
+    : readWorkbook(bytes, file, only);
+}
