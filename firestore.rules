@@ -136,6 +136,8 @@ service cloud.firestore {
           && isStampedByServer(data, 'updated_at');
       }
 
+      // A save first reads the draft, which may not exist yet.
+      allow get: if resource == null && isUser(id.split('_')[1]);
       allow read: if isAuthor(resource.data.org_id);
       allow create: if isValidDraft(request.resource.data);
       allow update: if keepsOwnerAndOrg() && isValidDraft(request.resource.data);

@@ -64,11 +64,10 @@ export async function joinOrg(admin, org_id, account, role) {
   return { ...account, member_id };
 }
 
-export const publishVersion = (author, { org_id, survey_id, definition, base_version }) =>
+export const publishVersion = (author, { definition, ...input }) =>
   author.call('surveys.publish', {
-    org_id,
-    survey_id,
-    base_version,
+    confirmed: true,
+    ...input,
     definition: Buffer.from(packDefinition(definition)).toString('base64'),
   });
 

@@ -10,6 +10,7 @@ export const LIMITS = {
   formPackedBytes: 900 * KB,
   formUnpackedBytes: 50 * MB,
   formDepth: 100,
+  formImages: 500,
 
   expressionLength: 10_000,
   expressionDepth: 200,
