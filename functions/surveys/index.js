@@ -1,5 +1,5 @@
 import { callable } from '../core/callable.js';
-import { close, create, reopen } from './lifecycle.js';
+import * as lifecycle from './lifecycle.js';
 import { publish } from './publish.js';
 
-export const surveys = callable({ create, publish, close, reopen }, { memory: '1GiB' });
+export const surveys = callable({ ...lifecycle, publish }, { memory: '1GiB' });

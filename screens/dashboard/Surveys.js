@@ -1,10 +1,92 @@
-import SignOutButton from '../../components/account/SignOutButton';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import Checkbox from '../../components/Checkbox';
+import EmptyState from '../../components/EmptyState';
+import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
+import NewSurveyDialog from '../../components/surveys/NewSurveyDialog';
+import SurveyActions from '../../components/surveys/SurveyActions';
+import SurveyRow from '../../components/surveys/SurveyRow';
+import TextField from '../../components/TextField';
+import { AUTHORS } from '../../functions/contract/roles.js';
+import { useMember } from '../../stores/session';
+import { useTranslator } from '../../stores/settings';
+import { useSurveyList } from '../../stores/surveys';
+import { shared, space } from '../../theme';
 
-export default function Surveys() {
+export default function Surveys({ navigation }) {
+  const { t } = useTranslator();
+  const isAuthor = AUTHORS.includes(useMember().role);
+  const [search, setSearch] = useState('');
+  const [archived, setArchived] = useState(false);
+  const [isCreating, setIsCreating] = useState(false);
+  const [chosen, setChosen] = useState(null);
+  const list = useSurveyList({ archived, search });
+
+  const waysToStart = isAuthor && (
+    <View style={shared.wrap}>
+      <Button
+        variant="secondary"
+        icon="cloud-upload-outline"
+        title={t('surveys.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Button icon="add" title={t('surveys.new')} onPress={() => setIsCreating(true)} />
+    </View>
+  );
+
+  const noSurveys = (
+    <EmptyState
+      icon="documents-outline"
+      title={t(isAuthor ? 'surveys.emptyTitle' : 'surveys.emptyForViewer')}
+      body={t(isAuthor ? 'surveys.emptyBody' : 'surveys.emptyBodyForViewer')}
+    >
+      {waysToStart}
+    </EmptyState>
+  );
+
+  const tools = (
+    <View style={[shared.wrap, styles.tools]}>
+      <TextField
+        hideLabel
+        label={t('surveys.search')}
+        placeholder={t('surveys.search')}
+        value={search}
+        onChangeText={setSearch}
+        style={styles.search}
+      />
+      <Checkbox label={t('surveys.archived')} checked={archived} onChange={setArchived} />
+      {waysToStart}
+    </View>
+  );
+
   return (
-    <Screen>
-      <SignOutButton />
+    <Screen wide scroll={false} padded={false}>
+      <Loaded state={list}>
+        {({ total, rows }) =>
+          total === 0 ? (
+            noSurveys
+          ) : (
+            <FlatList
+              data={rows}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.list}
+              renderItem={({ item }) => <SurveyRow survey={item} onMore={isAuthor && setChosen} />}
+              ListHeaderComponent={tools}
+              ListEmptyComponent={<EmptyState icon="search" title={t('surveys.noMatch')} />}
+            />
+          )
+        }
+      </Loaded>
+      {isCreating && <NewSurveyDialog onClose={() => setIsCreating(false)} />}
+      {chosen && <SurveyActions survey={chosen} onClose={() => setChosen(null)} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: space.sm, padding: space.lg },
+  tools: { columnGap: space.lg, marginBottom: space.sm },
+  search: { flexGrow: 1, flexBasis: 140 },
+});
