@@ -48,5 +48,6 @@ export default {
     region: env.FUNCTIONS_REGION ?? 'us-central1',
     webUrl: env.WEB_URL ?? 'http://localhost:8081',
     mapboxToken: env.MAPBOX_TOKEN ?? '',
+    mapboxUrl: env.MAPBOX_URL ?? 'https://api.mapbox.com',
   },
 };

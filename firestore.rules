@@ -74,6 +74,18 @@ service cloud.firestore {
       allow read: if isAdmin(resource.data.org_id);
     }
 
+    match /joinCodes/{code} {
+      allow read: if isAdmin(resource.data.org_id);
+    }
+
+    match /joinRequests/{id} {
+      allow read: if isUser(resource.data.user_id) || isAdmin(resource.data.org_id);
+    }
+
+    match /exports/{id} {
+      allow read: if isStaff(resource.data.org_id);
+    }
+
     match /auditLog/{id} {
       allow read: if isAdmin(resource.data.org_id);
     }

@@ -32,6 +32,8 @@ export default function MainMenu({ path }) {
   const wide = useIsWide();
   const items = ITEMS.filter(({ roles }) => roles.includes(member.role));
 
+  if (!STAFF.includes(member.role)) return null;
+
   function open(route) {
     navigation.popTo('Surveys');
     navigation.navigate(route);

@@ -9,6 +9,11 @@ let isLaunching = true;
 // A link that needs a sign-in or an org waits here until the user has one.
 let waitingRoute = null;
 
+/** For a screen that signs the user in itself, and then has more to show. */
+export function openAfterSignIn(route) {
+  waitingRoute = route;
+}
+
 function stackOn(route, session) {
   const first = { name: firstRouteName(session) };
   const definition = ROUTES.find(({ name }) => name === route?.name);

@@ -1,4 +1,4 @@
-import './lib/testPort.js';
+import './lib/testSettings.js';
 import { runCommand } from './lib/command.js';
 import { startEmulators } from './lib/emulators.js';
 import { installPackages } from './lib/install.js';

@@ -1,4 +1,4 @@
-import './lib/testPort.js';
+import './lib/testSettings.js';
 import { runCommand, SetupProblem } from './lib/command.js';
 import { provideTestEmulators } from './lib/emulators.js';
 import { prepareProject } from './lib/install.js';

@@ -6,7 +6,7 @@ import { AppError } from '../utils/AppError';
 import { acceptedNow, getSession, refreshMemberships, saveSession, useSession } from './session';
 import { getTranslator } from './settings';
 
-function required(text, code) {
+export function required(text, code) {
   if (!text.trim()) throw new AppError(code);
   return text.trim();
 }
@@ -33,7 +33,7 @@ export async function signIn(email, password) {
   }
 }
 
-export async function signUp({ name, email, password }) {
+export function checkedAccount({ name, email, password }) {
   const account = {
     name: required(name, 'missing_name'),
     email: required(email, 'invalid_email'),
@@ -41,8 +41,10 @@ export async function signUp({ name, email, password }) {
   };
   if (password.length < LIMITS.passwordLength)
     throw new AppError('weak_password', { length: LIMITS.passwordLength });
-  await beginSession(await createAccount(account));
+  return account;
 }
+
+export const signUp = async (account) => beginSession(await createAccount(checkedAccount(account)));
 
 export async function resetPassword(email) {
   await sendPasswordReset(required(email, 'invalid_email'), getTranslator().language);

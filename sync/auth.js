@@ -11,7 +11,7 @@ import { AppError } from '../utils/AppError';
 import { rethrow } from './firebaseErrors';
 
 /** Who the user is, and when the server last said so. */
-async function identify(user, { refresh = false } = {}) {
+export async function identify(user, { refresh = false } = {}) {
   const { claims } = await user.getIdTokenResult(refresh).catch(rethrow);
   return { user: { id: user.uid, email: user.email }, issuedAt: claims.iat * 1000 };
 }

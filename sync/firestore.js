@@ -25,7 +25,8 @@ function watch(target, read, onData, onError) {
     { includeMetadataChanges: true },
     {
       next(snapshot) {
-        if (!snapshot.metadata.fromCache) onData(read(snapshot));
+        const data = read(snapshot);
+        if (!snapshot.metadata.fromCache) onData(data);
       },
       error: (error) => onError(fromFirebase(error)),
     },
@@ -44,5 +45,15 @@ export const countDocs = (query) =>
 export const watchDoc = (collection, id, onData, onError) =>
   watch(sdk.doc(db, collection, id), fieldsOf, onData, onError);
 
-export const watchDocs = (query, onData, onError) =>
-  watch(buildQuery(query), ({ docs }) => docs.map(fieldsOf), onData, onError);
+/** An unchanged document keeps its object, so that a table redraws only the rows that changed. */
+export function watchDocs(query, onData, onError) {
+  const byId = new Map();
+  function read(snapshot) {
+    for (const { type, doc } of snapshot.docChanges()) {
+      if (type === 'removed') byId.delete(doc.id);
+      else byId.set(doc.id, fieldsOf(doc));
+    }
+    return snapshot.docs.map(({ id }) => byId.get(id));
+  }
+  return watch(buildQuery(query), read, onData, onError);
+}

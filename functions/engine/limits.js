@@ -30,6 +30,8 @@ export const LIMITS = {
   audioSeconds: 600,
   lowStorageBytes: 200 * MB,
   gpsAccuracyMetres: 50,
+  packTiles: 6000,
+  exportBytes: 400 * MB,
 
   batchRecords: 20,
   batchBytes: 1 * MB,
@@ -39,4 +41,10 @@ export const LIMITS = {
   offlineDays: 30,
   invitationDays: 14,
   invitationRows: 5000,
+  peoplePerCommit: 100,
+  assignmentTarget: 1_000_000,
+  joinCodeDays: 30,
+  joinCodeUses: 1000,
+  joinGuesses: 10,
+  joinGuessMinutes: 15,
 };
