@@ -1,0 +1,1 @@
+export { hashFile } from '../functions/contract/fileHash.js';

@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { v4 as uuid } from 'uuid';
+
+// iOS plays a file only if its name ends as its type would have it.
+const EXTENSIONS = { 'audio/mp4': 'm4a', 'audio/mpeg': 'mp3', 'video/quicktime': 'mov' };
+
+let folder;
+
+// Emptied on first use, of whatever an earlier run had no chance to remove.
+function tempFolder() {
+  if (!folder) {
+    folder = new Directory(Paths.cache, 'media');
+    if (folder.exists) folder.delete();
+  }
+  return folder;
+}
+
+/** Files that are needed only while they are shown or worked on, by uri. */
+export const tempFiles = {
+  /** `parts` is any iterable, async or not, of bytes. */
+  async create(parts, mime) {
+    const file = new File(tempFolder(), `${uuid()}.${EXTENSIONS[mime] ?? mime.split('/')[1]}`);
+    file.create({ intermediates: true });
+    try {
+      for await (const part of parts) file.write(part, { append: true });
+    } catch (error) {
+      file.delete();
+      throw error;
+    }
+    return file.uri;
+  },
+
+  remove(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+};

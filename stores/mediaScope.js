@@ -1,0 +1,58 @@
+import { createContext, useCallback, useContext } from 'react';
+import { v4 as uuid } from 'uuid';
+import { mediaKey } from '../functions/contract/media.js';
+import { serverMedia } from '../sync/serverMedia';
+import { AppError } from '../utils/AppError';
+import { getSession } from './session';
+import { useSubscription } from './useLoad';
+
+export const MediaContext = createContext(null);
+
+/** `{ url, release }` from the first parent under which the device has the file, or the server. */
+async function locate(store, parents, { id, mime }) {
+  const keys = parents.map((parent) => mediaKey(parent, id));
+  for (const key of keys) {
+    const url = await store.getUrl(key, mime);
+    if (url) return { url, release: () => store.releaseUrl(url) };
+  }
+  const { user, org_id } = getSession();
+  const server = serverMedia(user.id, org_id);
+  try {
+    const url = await server.getUrl(keys[0], mime);
+    return { url, release: () => server.releaseUrl(url) };
+  } catch (cause) {
+    throw cause.code === 'offline' ? new AppError('file_not_here', {}, { cause }) : cause;
+  }
+}
+
+/** Where the views of one interview or response find and put their files. */
+export const mediaScope = ({ store, submissionId, surveyId, baselineId }) => ({
+  locateAnswer: (media) =>
+    locate(store, baselineId ? [submissionId, baselineId] : [submissionId], media),
+  locateChoiceImage: (media) => locate(store, [surveyId], media),
+  put: (file) => store.put(mediaKey(submissionId, uuid()), file),
+  remove: ({ id }) => store.remove(mediaKey(submissionId, id)),
+});
+
+function useLocated(find, id, mime) {
+  return useSubscription(
+    useCallback(
+      (onData, onError) => {
+        const found = find({ id, mime }).then((file) => {
+          onData(file.url);
+          return file;
+        }, onError);
+        return () => found.then((file) => file?.release?.());
+      },
+      [find, id, mime],
+    ),
+  );
+}
+
+/** The address of an answer's file while the view lasts, as `{ data, error, loading, retry }`. */
+export const useMediaUrl = ({ id, mime }) =>
+  useLocated(useContext(MediaContext).locateAnswer, id, mime);
+
+/** The same for a choice's picture. Image views tell its real type from its bytes. */
+export const useChoiceImageUrl = (imageKey) =>
+  useLocated(useContext(MediaContext).locateChoiceImage, imageKey, 'image/jpeg');
