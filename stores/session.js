@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import { sessionRecord } from '../models/session';
-import { watchTokens } from '../sync/auth';
+import { idToken, watchTokens } from '../sync/auth';
 import { fetchMemberships, watchMemberships } from '../sync/memberships';
+import { useConnection } from './connection';
 import { reportError } from './feedback';
 
 /**
@@ -81,7 +82,12 @@ export function watchSignIn() {
         (error) => getSession()?.user.id === holder.id && reportUnlessOffline(error),
       );
   });
+  // Asking for a token renews an old one, which is how the server accepts the user again.
+  const stopConnection = useConnection.subscribe(({ online }) => {
+    if (online && watchedId) idToken(watchedId).catch(reportUnlessOffline);
+  });
   return () => {
+    stopConnection();
     stopTokens();
     stopMemberships?.();
   };
