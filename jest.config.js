@@ -5,10 +5,12 @@ import ios from 'jest-expo/ios/jest-preset.js';
 const ES_MODULES = '@noble|uuid|p-limit|yocto-queue|supercluster|kdbush';
 const PHONE_MODULES = `${ES_MODULES}|@?react-native|@?expo|@react-navigation|standard-navigation|@?firebase|i18n-js`;
 
+const modulePathIgnorePatterns = ['<rootDir>/.local/', '<rootDir>/bench/peers/'];
+
 const onNode = (suite) => ({
   displayName: suite,
   testMatch: [`<rootDir>/test/${suite}/**/*.test.js`],
-  modulePathIgnorePatterns: ['<rootDir>/.local/'],
+  modulePathIgnorePatterns,
   transform: { '\\.m?js$': '<rootDir>/test/support/esbuildTransform.cjs' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
 });
@@ -17,7 +19,7 @@ const onPhone = (platform, { watchPlugins, ...preset }) => ({
   ...preset,
   displayName: platform,
   testMatch: ['<rootDir>/test/phone/**/*.test.js'],
-  modulePathIgnorePatterns: ['<rootDir>/.local/'],
+  modulePathIgnorePatterns,
   transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${PHONE_MODULES})`],
   setupFiles: [

@@ -11,12 +11,18 @@ export const LIMITS = {
   formUnpackedBytes: 50 * MB,
   formDepth: 100,
   formImages: 500,
+  formLanguages: 500,
+  formLogicLength: 3_000_000,
+  formPatternSteps: 200_000,
 
   expressionLength: 10_000,
   expressionDepth: 200,
+  patternLength: 2000,
+  patternSteps: 10_000,
 
   answerBytes: 900 * KB,
   repeatInstances: 1000,
+  interviewQuestions: 500_000,
 
   workbookBytes: 20 * MB,
   workbookUnpackedBytes: 200 * MB,
@@ -32,6 +38,7 @@ export const LIMITS = {
   gpsAccuracyMetres: 50,
   packTiles: 6000,
   exportBytes: 400 * MB,
+  exportSeconds: 1800,
 
   batchRecords: 20,
   batchBytes: 1 * MB,
