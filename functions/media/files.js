@@ -73,8 +73,9 @@ async function writeBlock(pending, upload, block) {
 /**
  * Stores an iterable, async or not, of bytes as a file that lasts a day, and gives its media
  * value. `described` is `{ id, org_id, survey_id, owner_id, kind, parent_id, mime }`.
+ * `alsoWrite(batch)` adds to the commit that completes it.
  */
-export async function storeFile(described, parts) {
+export async function storeFile(described, parts, alsoWrite) {
   const upload = { ...newUpload(described), expires_at: exportExpiry() };
   const pending = uploadRef(upload.id, upload.owner_id);
 
@@ -94,6 +95,8 @@ export async function storeFile(described, parts) {
     sha256: await joinHashes(upload.hashes),
     expires_at: exportExpiry(),
   };
-  await db.batch().create(docRef('media', file.id), file).delete(pending).commit();
+  const batch = db.batch().create(docRef('media', file.id), file).delete(pending);
+  alsoWrite?.(batch);
+  await batch.commit();
   return mediaValue(file);
 }
