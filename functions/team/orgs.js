@@ -6,6 +6,7 @@ import { ANY_ACCOUNT } from '../core/callable.js';
 import { db, docRef, readDoc, serverTime } from '../core/database.js';
 import * as inputs from '../core/inputs.js';
 import { addMember } from './members.js';
+import { whileAdmin } from './people.js';
 
 /** The caller chooses the id, so that a retry after a lost reply makes no second org. */
 export const createOrg = {
@@ -20,5 +21,15 @@ export const createOrg = {
       transaction.create(docRef('orgs', org_id), { id: org_id, name, created_at: serverTime() });
       const member = addMember(transaction, { id: randomUUID(), org_id, role: 'admin' }, caller);
       audit(transaction, member, 'org_created', { name });
+    }),
+};
+
+export const renameOrg = {
+  roles: ADMINS,
+  input: { name: inputs.name },
+  run: ({ org_id, name }, { member }) =>
+    whileAdmin(member, (transaction) => {
+      transaction.update(docRef('orgs', org_id), { name });
+      audit(transaction, member, 'org_renamed', { name });
     }),
 };
