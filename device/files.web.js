@@ -33,12 +33,12 @@ async function blobAt(path, type) {
 const bytesOf = async (blob) => new Uint8Array(await blob.arrayBuffer());
 const fetchBlob = async (uri) => (await fetch(uri)).blob();
 
-const reader = (blob) => ({
+export const readerOf = (blob) => ({
   size: blob.size,
   read: (start, length) => bytesOf(blob.slice(start, start + length)),
 });
 
-export const openUri = async (uri) => ({ uri, ...reader(await fetchBlob(uri)) });
+export const openUri = async (uri) => ({ uri, ...readerOf(await fetchBlob(uri)) });
 
 export const files = {
   write(path, content) {
@@ -56,7 +56,10 @@ export const files = {
       await store.put(new Blob([bytes]), [path, end]);
     }),
 
-  adopt: async (path, uri) => files.write(path, await fetchBlob(uri)),
+  async adopt(path, uri) {
+    await files.write(path, await fetchBlob(uri));
+    URL.revokeObjectURL(uri);
+  },
 
   async readText(path) {
     const parts = await readParts(partsOf(path));
@@ -71,7 +74,7 @@ export const files = {
 
   async open(path) {
     const blob = await blobAt(path);
-    return blob && reader(blob);
+    return blob && readerOf(blob);
   },
 
   async url(path, mime) {

@@ -9,11 +9,11 @@ import { REGION } from './settings.js';
 export const ANY_ACCOUNT = Symbol('any account');
 
 /**
- * One deployed function for a subject, so that its actions share a warm instance.
+ * Answers `{ auth, data: { action, input } }` with `{ value }` or `{ refusal }`.
  * An action is `{ roles, input, run }`. With a list of roles it also takes `org_id`, and
  * `run(input, { caller, member })` is reached only by an active member with one of them.
  */
-export function callable(actions, options) {
+export function dispatcher(actions) {
   const envelope = z.object({ action: z.enum(Object.keys(actions)), input: z.looseObject({}) });
   const inOrg = z.object({ org_id: id });
   const schemas = new Map(Object.values(actions).map((action) => [action, z.object(action.input)]));
@@ -32,7 +32,7 @@ export function callable(actions, options) {
     );
   }
 
-  return onCall({ region: REGION, ...options }, async (request) => {
+  return async (request) => {
     try {
       return { value: (await perform(request)) ?? null };
     } catch (error) {
@@ -40,5 +40,9 @@ export function callable(actions, options) {
       if (error instanceof Refusal) return { refusal: error.toJSON() };
       throw error;
     }
-  });
+  };
 }
+
+/** One deployed function for a subject, so that its actions share a warm instance. */
+export const callable = (actions, options) =>
+  onCall({ region: REGION, ...options }, dispatcher(actions));

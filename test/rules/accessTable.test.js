@@ -70,6 +70,7 @@ const TABLE = [
   // Its owner was a viewer when they asked for it, and is an enumerator now.
   { path: 'media/export', fields: { ...ofOwner, kind: 'export' }, readers: STAFF },
   { path: 'media/answer/chunks/0', fields: ofOwner, readers: [] },
+  { path: 'uploads/one', fields: ofOwner, readers: [] },
   { path: 'unlisted/one', fields: ofOwner, readers: [] },
   {
     path: `formDrafts/${SURVEY}_designer`,
