@@ -6,27 +6,34 @@ const EXTENSIONS = { 'audio/mp4': 'm4a', 'audio/mpeg': 'mp3', 'video/quicktime':
 
 let folder;
 
-// Emptied on first use, of whatever an earlier run had no chance to remove.
-function tempFolder() {
+function newFile(mime) {
   if (!folder) {
     folder = new Directory(Paths.cache, 'media');
+    // An earlier run may have had no chance to remove its files.
     if (folder.exists) folder.delete();
   }
-  return folder;
+  folder.create({ intermediates: true, idempotent: true });
+  return new File(folder, `${uuid()}.${EXTENSIONS[mime] ?? mime.split('/')[1]}`);
 }
 
 /** Files that are needed only while they are shown or worked on, by uri. */
 export const tempFiles = {
   /** `parts` is any iterable, async or not, of bytes. */
   async create(parts, mime) {
-    const file = new File(tempFolder(), `${uuid()}.${EXTENSIONS[mime] ?? mime.split('/')[1]}`);
-    file.create({ intermediates: true });
+    const file = newFile(mime);
+    file.create();
     try {
       for await (const part of parts) file.write(part, { append: true });
     } catch (error) {
       file.delete();
       throw error;
     }
+    return file.uri;
+  },
+
+  async copy(uri, mime) {
+    const file = newFile(mime);
+    await new File(uri).copy(file);
     return file.uri;
   },
 

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { useChoiceImageUrl } from '../../stores/mediaScope';
+import { useChoiceImageUrl } from '../../stores/media/scope';
 import { colors, RADIUS } from '../../theme';
 import Icon from '../Icon';
 

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { scratchMediaStore } from '../../models/scratchMediaStore';
-import { MediaContext, mediaScope } from '../../stores/mediaScope';
+import { MediaContext, mediaScope } from '../../stores/media/scope';
 
 /**
  * Tells the views below it where files are. `store` is the device's MediaStore, and a file that it

@@ -1,20 +1,21 @@
 import { createContext, useCallback, useContext } from 'react';
 import { v4 as uuid } from 'uuid';
-import { mediaKey } from '../functions/contract/media.js';
-import { serverMedia } from '../sync/serverMedia';
-import { AppError } from '../utils/AppError';
-import { getSession } from './session';
-import { useSubscription } from './useLoad';
+import { mediaKey } from '../../functions/contract/media.js';
+import { serverMedia } from '../../sync/serverMedia';
+import { AppError } from '../../utils/AppError';
+import { getSession } from '../session';
+import { useSubscription } from '../useLoad';
 
 export const MediaContext = createContext(null);
 
 /** `{ url, release }` from the first parent under which the device has the file, or the server. */
-async function locate(store, parents, { id, mime }) {
+async function locate(store, parents, { id, mime, localOnly }) {
   const keys = parents.map((parent) => mediaKey(parent, id));
   for (const key of keys) {
     const url = await store.getUrl(key, mime);
     if (url) return { url, release: () => store.releaseUrl(url) };
   }
+  if (localOnly) return { url: null };
   const { user, org_id } = getSession();
   const server = serverMedia(user.id, org_id);
   try {
@@ -34,25 +35,28 @@ export const mediaScope = ({ store, submissionId, surveyId, baselineId }) => ({
   remove: ({ id }) => store.remove(mediaKey(submissionId, id)),
 });
 
-function useLocated(find, id, mime) {
+function useLocated(find, { id, mime, localOnly }) {
   return useSubscription(
     useCallback(
       (onData, onError) => {
-        const found = find({ id, mime }).then((file) => {
+        const found = find({ id, mime, localOnly }).then((file) => {
           onData(file.url);
           return file;
         }, onError);
         return () => found.then((file) => file?.release?.());
       },
-      [find, id, mime],
+      [find, id, mime, localOnly],
     ),
   );
 }
 
-/** The address of an answer's file while the view lasts, as `{ data, error, loading, retry }`. */
-export const useMediaUrl = ({ id, mime }) =>
-  useLocated(useContext(MediaContext).locateAnswer, id, mime);
+/**
+ * The address of an answer's file while the view lasts, as `{ data, error, loading, retry }`.
+ * With `localOnly` it is null for a file that the device lacks.
+ */
+export const useMediaUrl = (media, options) =>
+  useLocated(useContext(MediaContext).locateAnswer, { ...media, ...options });
 
 /** The same for a choice's picture. Image views tell its real type from its bytes. */
 export const useChoiceImageUrl = (imageKey) =>
-  useLocated(useContext(MediaContext).locateChoiceImage, imageKey, 'image/jpeg');
+  useLocated(useContext(MediaContext).locateChoiceImage, { id: imageKey, mime: 'image/jpeg' });

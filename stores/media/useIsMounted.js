@@ -1,0 +1,12 @@
+import { useEffect, useRef } from 'react';
+
+export function useIsMounted() {
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+  return () => mounted.current;
+}
