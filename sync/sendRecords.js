@@ -1,0 +1,51 @@
+import { Refusal } from '../functions/contract/refusals/index.js';
+import { LIMITS } from '../functions/engine/limits.js';
+import { AppError } from '../utils/AppError';
+
+const REPLY_MS = 60_000;
+// A call tells nothing of its body on the way up, so that gets the time it would take at 8 kbit/s.
+const SLOWEST_BYTES_PER_MS = 1;
+
+const sizeOf = (records) => records.reduce((sum, { bytes }) => sum + bytes, 0);
+
+/** Only a reply that names the record's id and hash is a receipt. A captive portal's is not. */
+function outcomeOf(record, results) {
+  const result = Array.isArray(results) && results.find((each) => each?.id === record.id);
+  if (result?.refusal) return { record, error: Refusal.fromJSON(result.refusal) };
+  if (result?.failed) return { record, error: new AppError('server_failed') };
+  if (result?.hash === record.hash) return { record, receipt: result };
+  return { record, error: new AppError('no_receipt') };
+}
+
+/** Sends records in batches, which shrink on a link that keeps dropping and grow on a good one. */
+export function recordSender(server) {
+  let batchRecords = LIMITS.batchRecords;
+
+  async function submit(records) {
+    const timeout = REPLY_MS + sizeOf(records) / SLOWEST_BYTES_PER_MS;
+    try {
+      return await server.submit(records, { timeout });
+    } catch (error) {
+      if (error.code !== 'signed_out') throw error;
+      // A phone whose clock is wrong takes a stale token for a good one.
+      await server.renewToken();
+      return server.submit(records, { timeout });
+    }
+  }
+
+  return {
+    isTooLarge: (records) => records.length > batchRecords || sizeOf(records) > LIMITS.batchBytes,
+
+    /** Gives `{ record, receipt }` or `{ record, error }` for each. */
+    async send(records) {
+      try {
+        const results = await submit(records);
+        batchRecords = Math.min(batchRecords * 2, LIMITS.batchRecords);
+        return records.map((record) => outcomeOf(record, results));
+      } catch (error) {
+        if (error.code === 'offline') batchRecords = Math.ceil(batchRecords / 2);
+        return records.map((record) => ({ record, error }));
+      }
+    },
+  };
+}

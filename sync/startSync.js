@@ -1,0 +1,116 @@
+import { deviceReport } from './deviceReport';
+import { formsPass, withdrawForms } from './downloads';
+import { lane } from './lane';
+import { outboxPass } from './outbox';
+import { stepPass } from './stepPass';
+import { surveyWatcher } from './surveyWatcher';
+
+/**
+ * Keeps a workspace and the server in step until `stop`. The outbox, the forms, the device's report
+ * and each download step have a lane of their own. `onState` gets changes to
+ * `{ syncing, problem, sending, parts }`, and `onSwitch(form, previousVersion)` each new version.
+ */
+export function startSync(options) {
+  const { workspace, server, clock, member, steps, onState, onSwitch, onError } = options;
+  const { forms, queue, submissions } = workspace;
+  const isActive = member.status === 'active';
+  let stopped = false;
+  let gaveWay = false;
+  let parts = {};
+
+  const tell = (changes) => stopped || onState(changes);
+  const newLane = (pass) => lane(pass, { clock, onChange: tellProgress });
+
+  const sendDue = outboxPass({
+    ...{ workspace, server, clock },
+    isStopped: () => stopped,
+    onProgress: (sending) => tell({ sending }),
+  });
+  let isRepaired = false;
+  const outbox = newLane(async () => {
+    if (!isRepaired) await submissions.repairQueue();
+    isRepaired = true;
+    if (!isActive || !queue.list().length) return undefined;
+    return sendDue().finally(report.request);
+  });
+
+  const updateForms = formsPass({
+    ...{ workspace, server, member, onSwitch },
+    onAssigned: (surveyIds) => stopped || watcher.follow(surveyIds),
+    onReopened: (surveyId) => retry(({ survey_id }) => survey_id === surveyId),
+  });
+  let isPruned = false;
+  const downloads = newLane(async () => {
+    if (!isPruned) for (const { survey_id } of forms.list()) await forms.prune(survey_id);
+    isPruned = true;
+    await (isActive ? updateForms() : withdrawForms(workspace)).finally(requestSteps);
+    if (isActive) report.request();
+  });
+  const watcher = surveyWatcher({ server, member, onChange: downloads.request, onError });
+
+  const report = newLane(async () => {
+    // Staff who only use the dashboard have no field device to speak of.
+    if (member.role === 'enumerator' || forms.list().length)
+      await server.report(await deviceReport(workspace));
+    if (!outbox.problem() && !downloads.problem())
+      await forms.setLastSync(new Date(clock.now()).toISOString());
+  });
+
+  function shouldPause() {
+    gaveWay ||= Boolean(outbox.running());
+    return stopped || gaveWay;
+  }
+
+  const stepLanes = steps.map((step) => {
+    function onPart(surveyId, part) {
+      parts = { ...parts, [surveyId]: { ...parts[surveyId], [step.name]: part } };
+      tell({ parts });
+    }
+    const mayDownload = () => isActive;
+    return newLane(stepPass(step, { workspace, server, mayDownload, shouldPause, onPart }));
+  });
+  const main = [outbox, downloads, report];
+  const running = () => main.map((each) => each.running()).filter(Boolean);
+
+  function requestSteps() {
+    gaveWay = false;
+    for (const { request } of stepLanes) request();
+  }
+
+  function tellProgress() {
+    if (gaveWay && !outbox.running()) requestSteps();
+    const problem = main.map((each) => each.problem()).find(Boolean) ?? null;
+    tell({ syncing: running().length > 0, problem });
+  }
+
+  async function retry(test) {
+    await queue.retry(test).catch(onError);
+    outbox.request();
+  }
+
+  function request() {
+    outbox.request();
+    downloads.request();
+  }
+
+  request();
+  requestSteps();
+
+  return {
+    request,
+    requestSteps,
+    send: outbox.request,
+    retry,
+
+    /** Resolves when nothing is running but the download steps, which may take hours. */
+    async settled() {
+      while (running().length) await Promise.all(running());
+    },
+
+    stop() {
+      stopped = true;
+      watcher.stop();
+      for (const { stop } of [...main, ...stepLanes]) stop();
+    },
+  };
+}
