@@ -1,10 +1,10 @@
 import { fromHeader, PLAIN_BYTES, REPLY_HEADER, toHeader } from '../contract/media.js';
-import { callable } from '../core/callable.js';
+import { dispatcher } from '../core/callable.js';
 import { put } from './put.js';
 import { read } from './read.js';
 import { remove } from './remove.js';
 
-const perform = callable({ put, read, remove }).run;
+const perform = dispatcher({ put, read, remove });
 
 // Text that is no call gives no data, which is refused as any other bad request is.
 function dataOf(header, body) {

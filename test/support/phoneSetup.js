@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { nodeNetwork } from './nodeNetwork';
+import './phoneCapture';
 
 Object.assign(globalThis, nodeNetwork);
 
