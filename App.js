@@ -9,6 +9,7 @@ import Loading from './components/Loading';
 import ToastHost from './components/ToastHost';
 import Navigator from './navigation/Navigator';
 import { watchConnection } from './stores/connection';
+import { watchFieldWork } from './stores/fieldWork';
 import { restoreSession, watchSignIn } from './stores/session';
 import { restoreSettings } from './stores/settings';
 import { useLoad } from './stores/useLoad';
@@ -19,6 +20,7 @@ const restore = () => Promise.all([restoreSettings(), restoreSession()]);
 function Started() {
   useEffect(() => watchConnection(), []);
   useEffect(() => watchSignIn(), []);
+  useEffect(() => watchFieldWork(), []);
   return (
     <>
       <Navigator />
