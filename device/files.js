@@ -1,4 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
+import { tempFiles } from './tempFiles';
 
 // A move that overwrites deletes its target first. So a new file is written as PARTIAL and
 // renamed to WHOLE before it replaces the old one, and the next reader finishes a cut-off move.
@@ -71,12 +73,17 @@ export const files = {
   },
 
   /** An address that an image or player can show. Pass it to `releaseUrl` afterwards. */
-  async url(path) {
+  async url(path, mime) {
     const file = settled(path);
-    return file.exists ? file.uri : null;
+    if (!file.exists) return null;
+    // iOS plays a file only under a name with the right ending. There a copy takes no space.
+    const needsEnding = Platform.OS === 'ios' && /^(audio|video)\//.test(mime);
+    return needsEnding ? tempFiles.copy(file.uri, mime) : file.uri;
   },
 
-  releaseUrl() {},
+  releaseUrl(url) {
+    if (url.startsWith(Paths.cache.uri)) tempFiles.remove(url);
+  },
 
   /** The names of the files directly in a folder. */
   async list(path) {

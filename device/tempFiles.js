@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as uuid } from 'uuid';
 
-// iOS plays a file only if its name ends as its type would have it.
+// Any other type gives a file its own second half as an ending.
 const EXTENSIONS = { 'audio/mp4': 'm4a', 'audio/mpeg': 'mp3', 'video/quicktime': 'mov' };
 
 let folder;
