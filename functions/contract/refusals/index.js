@@ -2,6 +2,7 @@ import access from './access.js';
 import exporting from './exports.js';
 import media from './media.js';
 import recovery from './recovery.js';
+import regions from './regions.js';
 import submissions from './submissions.js';
 import surveys from './surveys.js';
 import team from './team.js';
@@ -13,6 +14,7 @@ export const REFUSALS = {
   ...surveys,
   ...submissions,
   ...media,
+  ...regions,
   ...recovery,
   ...exporting,
 };

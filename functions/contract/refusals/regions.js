@@ -9,7 +9,7 @@ export default {
   region_file_archive: 'This is a compressed archive. Unpack it and choose the PMTiles file in it.',
   region_file_version: 'This file is PMTiles version %{version}, and only version 3 can be read.',
   region_file_cut:
-    'The file is cut short: it has %{bytes} of its %{expected} bytes. Copy it again.',
+    'The file is cut short: it has %{bytes} bytes and needs at least %{expected}. Copy it again.',
   region_file_compression:
     'The file is compressed with Brotli or Zstandard. Make it with gzip or no compression.',
   region_file_tile_type: 'The tiles must be vector (MVT), PNG, JPEG or WebP.',

@@ -1,0 +1,2 @@
+export { responsePoints } from './responsePoints.js';
+export { setRegion } from './setRegion.js';
