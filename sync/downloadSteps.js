@@ -1,3 +1,5 @@
+import { mapStep } from '../map/packs/step';
+
 /**
  * What a survey needs on the device besides its form. Home names a step by `field.parts.<name>`.
  * Each runs apart from the others and from the outbox, so a slow one holds nothing up.
@@ -13,4 +15,4 @@
  *
  * Home loads this file, so a step imports anything large on demand.
  */
-export const DOWNLOAD_STEPS = [];
+export const DOWNLOAD_STEPS = [mapStep];
