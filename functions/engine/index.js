@@ -1,1 +1,13 @@
+export { compileForm } from './compile/compileForm.js';
+export { formWarnings } from './compile/warnings.js';
+export { baselineIn, locationIn, mediaIn } from './definition/answers.js';
+export { EXPRESSION_FIELDS, isValidKey, TEXT_FIELDS } from './definition/fields.js';
+export { referencesOf, renameKey } from './definition/references.js';
+export { translate } from './definition/translate.js';
+export { choicesOf, isBaseline, listQuestions } from './definition/tree.js';
+export { checkExpression, parseExpression } from './expression/parse.js';
+export { openInterview } from './interview/openInterview.js';
 export { LIMITS } from './limits.js';
+export { TYPES } from './types/index.js';
+export { scaleOf } from './types/numbers.js';
+export { ENGINE_VERSION } from './version.js';

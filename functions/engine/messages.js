@@ -1,1 +1,99 @@
-export const MESSAGES = {};
+const ANSWERS = {
+  required: 'This question needs an answer.',
+  not_a_number: 'Enter a number, such as 12 or 2.5, with no thousands separators.',
+  not_whole: 'Enter a whole number, such as 12, with no thousands separators.',
+  ambiguous_number: '%{text} could mean %{large} or %{small}. Enter it in one of those ways.',
+  number_too_long: 'A number can have at most 15 digits before its decimal mark.',
+  not_a_phone: 'Enter a phone number of 7 to 15 digits. It may start with +.',
+  not_an_email: 'Enter an email address, such as name@example.org.',
+  not_a_date: 'Enter a real date, with its day, month and four-digit year.',
+  not_a_time: 'Enter a time from 00:00 to 23:59.',
+  not_a_datetime: 'Enter a real date and a time.',
+  not_a_choice: 'Choose from the choices that are offered.',
+  rank_incomplete: 'Put every choice in order.',
+  too_few_points: 'Record at least %{min} different points.',
+  shape_crosses_itself: 'The outline crosses itself. Undo or move a point.',
+  wrong_kind: 'This answer does not fit the question. Answer it again.',
+  below_min: 'The answer must be at least %{min}.',
+  above_max: 'The answer must be at most %{max}.',
+  too_early: 'The answer must be %{min} or later.',
+  too_late: 'The answer must be %{max} or earlier.',
+  too_short: 'Enter at least %{min} characters.',
+  too_long: 'Enter at most %{max} characters.',
+  too_few_chosen: 'Choose at least %{min}.',
+  too_many_chosen: 'Choose at most %{max}.',
+  off_step: 'The scale goes from %{min} in steps of %{step}.',
+  constraint: 'This answer is not allowed.',
+  answers_too_large: 'An interview holds at most %{limit} KB of answers. Shorten the longest ones.',
+  too_many_instances: 'This group can be repeated at most %{limit} times.',
+  interview_too_long: 'An interview holds at most %{limit} questions, counting every repeat.',
+  fixed_instances: 'The form sets how many times this group is repeated.',
+};
+
+const EXPRESSIONS = {
+  expression_too_long: 'An expression can have at most %{limit} characters.',
+  expression_too_deep: 'An expression can be nested at most %{limit} deep.',
+  unexpected_end: 'The expression stops too soon. A value or a closing bracket is missing.',
+  unexpected_text: 'The expression cannot be read from “%{text}” on.',
+  unclosed_quote: 'A quotation mark is not closed.',
+  wrong_symbol: 'Write %{instead} in place of %{text}.',
+  bad_reference: 'Refer to a question by its key, as in ${age}.',
+  xpath_path: 'XPath paths such as “%{text}” are not supported. Write %{instead} instead.',
+  xpath_predicate:
+    'Conditions in [ ] are not supported. Use if() in a calculation inside the repeat, then sum() or join() it.',
+  bare_name: "Write %{instead} for a question, or '%{text}' for text.",
+  unknown_function: 'There is no function %{name}().',
+  lookup_function:
+    '%{name}() is not supported. Put the data in a choice list, and use a choice filter or jr:choice-name().',
+  argument_count: '%{name}() has the wrong number of arguments. It takes %{expected}.',
+  needs_reference: 'Argument %{number} of %{name}() must be a key, as in ${age}.',
+  needs_parent: 'Write position(..) for the number of the current repeat.',
+  bad_pattern: 'The pattern cannot be used: %{detail}.',
+  pattern_too_large:
+    'The pattern is too large. It can have %{limit} characters and %{steps} steps.',
+};
+
+const FORMS = {
+  not_a_form: 'This is not a form definition.',
+  bad_languages: 'A form needs from 1 to %{limit} languages, each named once.',
+  no_questions: 'The form has no questions.',
+  too_many_questions: 'A form can have at most %{limit} questions.',
+  too_many_groups: 'A form can have at most %{limit} sections and groups.',
+  too_many_choices: 'A form can have at most %{limit} choices.',
+  too_deep: 'Sections and groups can be nested at most %{limit} deep.',
+  too_much_logic: 'The expressions of a form can have at most %{limit} characters in all.',
+  too_many_patterns: 'The regex() patterns of a form can have at most %{limit} steps in all.',
+  bad_field: '“%{field}” holds the wrong kind of value.',
+  section_repeats: 'A section cannot repeat. Use a group.',
+  unknown_type: 'There is no question type “%{type}”.',
+  bad_key:
+    '“%{key}” cannot be a key. Start with a letter or _, then use letters, digits, _, - and points.',
+  duplicate_key: 'The key “%{key}” is used more than once.',
+  unknown_key: 'There is no question with the key “%{key}”.',
+  cycle: 'This logic is circular: %{path}.',
+  not_in_repeat: '“%{key}” is not inside a repeat called “%{repeat}”.',
+  has_no_choices: '“%{key}” is not a question with choices.',
+  no_calculation: 'A calculated value needs a calculation.',
+  min_above_max: 'The minimum, %{min}, is above the maximum, %{max}.',
+  bad_max_repeats: 'The most repeats must be a whole number from 1 to %{limit}.',
+  unknown_list: 'There is no choice list “%{list}”.',
+  no_choices: 'This question has no choices.',
+  bad_choice: 'Choice %{number} needs a value, and text or numbers in its other columns.',
+  duplicate_choice: 'The choice value “%{value}” is used more than once.',
+  choice_with_space: 'Where several can be chosen, a choice value cannot have a space: “%{value}”.',
+  empty_table: 'A table needs at least one row and one column.',
+  table_too_large: 'A table can have at most %{limit} cells.',
+  bad_column_type: 'A table cannot have a column of the type “%{type}”.',
+};
+
+const WARNINGS = {
+  missing_label: 'This question has no label.',
+  missing_translation: 'A translation is missing: %{languages}.',
+  missing_choice_translation: 'Some choices, rows or columns lack a translation: %{languages}.',
+  unknown_choice: '“%{value}” is not a choice of “%{key}”.',
+  unknown_column: 'The choices have no column “%{column}”, so the filter reads it as empty.',
+  bad_default: 'The default does not fit this question, so it is left out.',
+};
+
+/** The English for every code. Other languages have `engine.<code>` in their locale files. */
+export const MESSAGES = { ...ANSWERS, ...EXPRESSIONS, ...FORMS, ...WARNINGS };

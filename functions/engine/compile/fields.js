@@ -1,0 +1,91 @@
+// Checks that each field of a definition holds the right kind of value.
+import { Flaw } from '../Flaw.js';
+import { isMissing, isRecord, isText } from '../json.js';
+import { LIMITS } from '../limits.js';
+
+// A field that the engine does not know is kept, so it must be safe to copy and compare.
+const UNKNOWN_FIELD_DEPTH = 4;
+
+const isShallow = (value, depth) =>
+  typeof value !== 'object' ||
+  value === null ||
+  (depth > 0 && Object.values(value).every((inner) => isShallow(inner, depth - 1)));
+
+/** Whether it is text by language. Notes each text that names keys, to check once all are known. */
+export function isTexts(build, texts, key, field) {
+  if (!isRecord(texts)) return false;
+  for (const language in texts) {
+    const text = texts[language] ?? '';
+    if (typeof text !== 'string') return false;
+    if (text.includes('${')) build.textsWithKeys.push({ key, field, text });
+  }
+  return true;
+}
+
+function holdsItsKind(build, key, field, value) {
+  switch (field) {
+    case 'type':
+    case 'key':
+    case 'relevant':
+    case 'constraint':
+    case 'calculation':
+    case 'choice_filter':
+    case 'instance_name':
+    case 'list':
+    case 'appearance':
+    case 'shape':
+      return isText(value);
+    case 'label':
+    case 'hint':
+    case 'guidance_hint':
+    case 'required_msg':
+    case 'constraint_msg':
+      return isTexts(build, value, key, field);
+    case 'required':
+    case 'read_only':
+      return isText(value) || typeof value === 'boolean';
+    case 'repeat':
+    case 'one_page':
+    case 'baseline':
+    case 'allow_placing':
+    case 'allow_choice_duplicates':
+      return typeof value === 'boolean';
+    case 'repeat_count':
+      return isText(value) || Number.isFinite(value);
+    case 'step':
+      return Number.isFinite(value) && value > 0;
+    default:
+      return isShallow(value, UNKNOWN_FIELD_DEPTH);
+  }
+}
+
+export const reportBadField = (build, key, field) =>
+  build.report(key, field, new Flaw('bad_field', { field }));
+
+/** Checks the form, a question, a container, a row or a column. Problems go to `key`. */
+export function checkFields(build, item, key, hasChildren) {
+  for (const field in item) {
+    const value = item[field];
+    const isRight =
+      field === 'children'
+        ? Array.isArray(value) && (hasChildren || value.length === 0)
+        : isMissing(value) || holdsItsKind(build, key, field, value);
+    if (!isRight) reportBadField(build, key, field);
+  }
+  if (hasChildren && !('children' in item)) reportBadField(build, key, 'children');
+}
+
+const isLanguage = (code) => isText(code) && code !== '' && code.length <= LIMITS.nameLength;
+
+export const areLanguages = (languages) =>
+  Array.isArray(languages) &&
+  languages.length > 0 &&
+  languages.length <= LIMITS.formLanguages &&
+  languages.every(isLanguage) &&
+  new Set(languages).size === languages.length;
+
+export function checkForm(build) {
+  checkFields(build, build.definition, null, true);
+  if (!areLanguages(build.definition.languages))
+    build.report(null, 'languages', new Flaw('bad_languages', { limit: LIMITS.formLanguages }));
+}

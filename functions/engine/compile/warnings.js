@@ -1,0 +1,96 @@
+import { isComputedDefault, TEXT_FIELDS } from '../definition/fields.js';
+import { hasWords } from '../definition/translate.js';
+import { toText } from '../expression/convert.js';
+import { Flaw } from '../Flaw.js';
+import { isMissing, isText } from '../json.js';
+import { memoize } from '../memoize.js';
+import { fitResult } from '../types/values.js';
+import { buildForm } from './compileForm.js';
+import { areLanguages } from './fields.js';
+import { EXPRESSIONS } from './nodes.js';
+
+const OWN_COLUMNS = ['value', 'name', 'label'];
+
+/** The languages that lack one of the texts. A text in no language is absent, not untranslated. */
+function languagesLacking(texts, languages) {
+  const written = texts.filter((text) => text && Object.values(text).some(hasWords));
+  return languages.filter((language) => written.some((text) => !hasWords(text[language])));
+}
+
+const labelsOf = (items) => items.map((item) => item.label);
+
+function checkWording({ question, type, list, columns }, { languages, lackingIn }, warn) {
+  const warnLacking = (field, code, lacking) =>
+    lacking.length > 0 && warn(field, code, { languages: [...new Set(lacking)].join(', ') });
+
+  const isWorded = (field) => languages.some((language) => hasWords(question[field]?.[language]));
+  if (type?.isAsked && !isWorded('label') && !isWorded('hint')) warn('label', 'missing_label');
+  for (const field of TEXT_FIELDS.filter((name) => question[name]))
+    warnLacking(field, 'missing_translation', languagesLacking([question[field]], languages));
+
+  if (list) warnLacking('choices', 'missing_choice_translation', lackingIn(list));
+  if (columns) {
+    warnLacking('columns', 'missing_choice_translation', [
+      ...languagesLacking(labelsOf([...question.rows, ...question.columns]), languages),
+      ...columns.flatMap((column) => (column.list ? lackingIn(column.list) : [])),
+    ]);
+  }
+}
+
+/** Where a part tests a question with choices for a fixed value: that question and value. */
+function choiceTest({ kind, name, operators, args }, node) {
+  const isSelected = kind === 'call' && name === 'selected';
+  if (!isSelected && !(kind === 'operation' && ['=', '!='].includes(operators[0]))) return null;
+  const [tested, fixed] = args[0].kind === 'literal' && !isSelected ? [args[1], args[0]] : args;
+  const target = tested.kind === 'self' ? node : tested.target;
+  if (!target?.list || fixed.kind !== 'literal' || fixed.value === '') return null;
+  return { target, value: isSelected ? toText(fixed.value).trim() : fixed.value, tested };
+}
+
+function isAmongChoices({ list, type }, value) {
+  const values = type.takesSeveral && isText(value) ? value.split(' ') : [value];
+  return values.every((one) => list.has(one));
+}
+
+function checkLogic(node, { columnsIn }, warn) {
+  for (const [name, field] of Object.entries(EXPRESSIONS)) {
+    for (const part of node[name]?.parts ?? []) {
+      const { target, value, tested } = choiceTest(part, node) ?? {};
+      if (target && !isAmongChoices(target, value))
+        warn(field, 'unknown_choice', { key: target.key, value }, { position: tested.position });
+      if (part.kind === 'column' && node.list && !columnsIn(node.list).has(part.name))
+        warn(field, 'unknown_column', { column: part.name }, { position: part.position });
+    }
+  }
+}
+
+function checkDefault(node, warn) {
+  const given = node.question.default;
+  if (!node.type || isMissing(given) || (isText(given) && isComputedDefault(given))) return;
+  const lacksList = (asked) => asked.type.hasChoices && !asked.list;
+  if ((node.columns ?? [node]).some(lacksList)) return;
+  if (fitResult(node, given) === null) warn('default', 'bad_default');
+}
+
+/** What is probably a slip, but does not stop a form from being published. */
+export function formWarnings(definition) {
+  const { form, problems, isWhole } = buildForm(definition);
+  const { languages, byKey } = form;
+  if (!isWhole || !areLanguages(languages)) return [];
+
+  const facts = {
+    languages,
+    lackingIn: memoize(({ choices }) => languagesLacking(labelsOf(choices), languages)),
+    columnsIn: memoize(({ choices }) => new Set([...OWN_COLUMNS, ...choices.flatMap(Object.keys)])),
+  };
+  const faulty = new Set(problems.map(({ key }) => key));
+  const warnings = [];
+  for (const [key, node] of byKey) {
+    if (node.columns && faulty.has(key)) continue;
+    const warn = (field, ...flaw) => warnings.push({ key, field, ...new Flaw(...flaw).describe() });
+    checkWording(node, facts, warn);
+    checkLogic(node, facts, warn);
+    checkDefault(node, warn);
+  }
+  return warnings;
+}

@@ -1,0 +1,111 @@
+import { Flaw } from '../Flaw.js';
+import { LIMITS } from '../limits.js';
+import { checkedArguments, functionNamed } from './calls.js';
+import { parseCurrent, parsePath, parseReference } from './paths.js';
+import { Scanner } from './scanner.js';
+
+// As in ODK, a word operator needs no space after it: `. > 0 and.< 5`.
+const OPERATOR = /or|and|div|mod|[<>!]=|<(?!>)|=(?![=<>])|[-+*>]/y;
+const NUMBER = /(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?/y;
+const QUOTED = /'[^']*'|"[^"]*"/y;
+const FUNCTION_NAME = /[A-Za-z][\w:-]*(?=\s*\()/y;
+const PARENTS = /(?:current\(\)\/)?\.\.(?:\/\.\.)*/y;
+
+// prettier-ignore
+const PRECEDENCE = {
+  or: 1, and: 2, '=': 3, '!=': 3, '<': 4, '<=': 4, '>': 4, '>=': 4,
+  '+': 5, '-': 5, '*': 6, div: 6, mod: 6,
+};
+
+// Operators of one precedence make one flat node, so that a long sum is not a deep tree.
+function parseOperations(source, depth, lowest = 1) {
+  let tree = parseOperand(source, depth);
+  source.operator = source.take(OPERATOR);
+  while (source.operator !== null && PRECEDENCE[source.operator] >= lowest) {
+    const first = source.operator;
+    const operators = [];
+    const args = [tree];
+    while (source.operator !== null && PRECEDENCE[source.operator] === PRECEDENCE[first]) {
+      operators.push(source.operator);
+      args.push(parseOperations(source, depth, PRECEDENCE[first] + 1));
+    }
+    tree = { kind: first === 'or' || first === 'and' ? first : 'operation', operators, args };
+  }
+  return tree;
+}
+
+function parseOperand(source, depth) {
+  if (depth > LIMITS.expressionDepth)
+    source.fail('expression_too_deep', { limit: LIMITS.expressionDepth });
+  if (source.next === '$') return parseReference(source);
+  if (source.next === "'" || source.next === '"') {
+    const quoted = source.take(QUOTED) ?? source.fail('unclosed_quote');
+    return { kind: 'literal', value: quoted.slice(1, -1) };
+  }
+  const number = source.take(NUMBER);
+  if (number !== null) return { kind: 'literal', value: Number(number) };
+  if (source.skip('-')) return negate(parseOperand(source, depth + 1));
+  if (source.skip('(')) return closed(source, parseOperations(source, depth + 1));
+
+  const { position } = source;
+  const name = source.next === '.' ? null : source.take(FUNCTION_NAME);
+  return name === null ? parsePath(source) : parseCall(source, depth + 1, name, position);
+}
+
+const negate = (tree) =>
+  typeof tree.value === 'number'
+    ? { kind: 'literal', value: -tree.value }
+    : { kind: 'negate', args: [tree] };
+
+const closed = (source, parsed) => (source.skip(')') ? parsed : source.failUnexpected());
+
+function parseCall(source, depth, name, position) {
+  source.skip('(');
+  if (name === 'current') return parseCurrent(closed(source, source), position);
+  if (name === 'position') return parsePosition(source);
+  const signature = functionNamed(source, name, position);
+  const args = [];
+  if (source.next !== ')') {
+    do args.push(parseOperations(source, depth));
+    while (source.skip(','));
+  }
+  const call = closed(source, { kind: 'call', name, args, position });
+  return { ...call, args: checkedArguments(source, call, signature) };
+}
+
+function parsePosition(source) {
+  const parents = source.take(PARENTS) ?? (source.isFilter ? null : '..');
+  if (parents === null || !source.skip(')')) source.fail('needs_parent');
+  return { kind: 'position', levels: parents.split('..').length - 1 };
+}
+
+/** The tree of an expression, or a Flaw. Only a choice filter can name a column. */
+export function parse(text, isFilter) {
+  const source = new Scanner(text);
+  source.isFilter = isFilter;
+  try {
+    const limit = LIMITS.expressionLength;
+    if (text.length > limit) source.fail('expression_too_long', { limit }, limit);
+    const tree = parseOperations(source, 0);
+    return source.next === '' ? tree : source.failUnexpected();
+  } catch (thrown) {
+    if (thrown instanceof Flaw) return thrown;
+    throw thrown;
+  }
+}
+
+/** Gives `{ tree }` or `{ problem }`. docs/form-definition.md describes the tree. */
+export function parseExpression(text, field) {
+  const tree = parse(text, field === 'choice_filter');
+  return tree instanceof Flaw ? { problem: tree.describe() } : { tree };
+}
+
+/** The problem in an expression's own text, or null. Its keys are checked by compileForm. */
+export const checkExpression = (text, field) => parseExpression(text, field).problem ?? null;
+
+/** The tree and everything in it. */
+export function partsOf(tree, parts = []) {
+  parts.push(tree);
+  if (tree.args) for (const arg of tree.args) partsOf(arg, parts);
+  return parts;
+}

@@ -1,0 +1,50 @@
+// Runs a choice filter over a list, through an index where the filter allows one.
+import { evaluate, holds } from '../expression/evaluate.js';
+
+function readsColumn({ kind, args = [] }) {
+  for (const arg of args) if (readsColumn(arg)) return true;
+  return kind === 'column';
+}
+
+/** The filter with each part that is the same for all choices worked out, and added to `inputs`. */
+export function bindFilter(tree, cell, inputs) {
+  if (tree.kind === 'column' || tree.kind === 'key') return tree;
+  if (!readsColumn(tree)) {
+    inputs.push(evaluate(tree, cell));
+    return { kind: 'literal', value: inputs.at(-1) };
+  }
+  // This one reads answers by itself, so any change may alter its result.
+  if (tree.name === 'indexed-repeat') inputs.push(cell.scope.state.visits);
+  const args = [];
+  for (const arg of tree.args) args.push(bindFilter(arg, cell, inputs));
+  return { ...tree, args };
+}
+
+function equalPositions({ operators, args }, list) {
+  const column = args.find(({ kind }) => kind === 'column');
+  const wanted = args.find(({ kind }) => kind === 'literal')?.value;
+  const isLookup = operators.join() === '=' && column && column.name !== 'label';
+  const isExact = typeof wanted === 'string' || Number.isInteger(wanted);
+  return isLookup && isExact ? list.positionsOf(column.name, wanted) : null;
+}
+
+/** Positions, in order, among which are all that pass the test. Null stands for the whole list. */
+function candidates(test, list) {
+  if (test.kind === 'operation') return equalPositions(test, list);
+  if (test.kind === 'literal') return holds(test) ? null : [];
+  if (test.kind !== 'and' && test.kind !== 'or') return null;
+
+  const found = [];
+  for (const arg of test.args) found.push(candidates(arg, list));
+  if (test.kind === 'and')
+    return found.filter(Boolean).sort((a, b) => a.length - b.length)[0] ?? null;
+  return found.includes(null) ? null : [...new Set(found.flat())].sort((a, b) => a - b);
+}
+
+export function choicesMatching(test, { node, scope }) {
+  const { choices } = node.list;
+  const positions = candidates(test, node.list);
+  const likely = positions ? positions.map((position) => choices[position]) : choices;
+  if (positions && test.kind === 'operation') return likely;
+  return likely.filter((choice) => holds(test, { node, scope, choice }));
+}

@@ -1,0 +1,8 @@
+/** Runs `compute` once for each argument. */
+export function memoize(compute) {
+  const results = new Map();
+  return (argument) => {
+    if (!results.has(argument)) results.set(argument, compute(argument));
+    return results.get(argument);
+  };
+}
