@@ -1,0 +1,97 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { choiceLabel } from '../../questions/choices';
+import { useTranslator } from '../../stores/settings';
+import { colors, shared, space, TOUCH_TARGET, typography } from '../../theme';
+import Icon from '../Icon';
+import Text from '../Text';
+import { useChoiceMatches } from './useChoiceMatches';
+
+const SearchIcon = () => <Icon name="search" />;
+
+function Done() {
+  const { t } = useTranslator();
+  return (
+    <View style={styles.done}>
+      <Text variant="strong" color="link">
+        {t('common.done')}
+      </Text>
+    </View>
+  );
+}
+
+/** A field that opens a list of any length over the whole screen, with a search above it. */
+export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props }) {
+  const { choices, label, language, languages, invalid } = props;
+  const { t, formatNumber } = useTranslator();
+  const insets = useSafeAreaInsets();
+  const [isOpen, setOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const { matches, showMore } = useChoiceMatches(props, isOpen, query);
+  const items = useMemo(() => matches.map((choice, value) => ({ choice, value })), [matches]);
+
+  const summary =
+    !multiple && chosen.length
+      ? choiceLabel(chosen[0], language, languages)
+      : t('answers.chooseFrom', { total: formatNumber(choices.length) });
+  const afterChoosing = multiple ? undefined : () => setOpen(false);
+
+  return (
+    <DropDownPicker
+      listMode="MODAL"
+      dropDownDirection="BOTTOM"
+      searchable
+      disableLocalSearch
+      open={isOpen}
+      setOpen={setOpen}
+      onOpen={() => setQuery('')}
+      items={items}
+      placeholder={summary}
+      props={{ role: 'button', 'aria-label': `${label}: ${summary}`, 'aria-expanded': isOpen }}
+      modalProps={{ 'aria-label': label }}
+      searchTextInputProps={{
+        'aria-label': t('common.search'),
+        placeholder: t('common.search'),
+        placeholderTextColor: colors.muted,
+        autoFocus: choices.length > matches.length,
+        autoComplete: 'off',
+        autoCorrect: false,
+        value: query,
+        onChangeText: setQuery,
+        style: [shared.input, styles.search],
+      }}
+      flatListProps={{
+        role: multiple ? 'group' : 'radiogroup',
+        'aria-label': label,
+        keyboardShouldPersistTaps: 'handled',
+        automaticallyAdjustKeyboardInsets: true,
+        windowSize: 3,
+        contentContainerStyle: [shared.column, styles.list],
+        ListEmptyComponent: <Text color="muted">{t('answers.noMatches')}</Text>,
+        renderItem: ({ item }) => renderChoice(item.choice, item.value, afterChoosing),
+        onEndReached: showMore,
+      }}
+      ArrowDownIconComponent={SearchIcon}
+      ArrowUpIconComponent={SearchIcon}
+      CloseIconComponent={Done}
+      style={[shared.input, invalid && shared.invalid]}
+      textStyle={[typography.body, styles.text]}
+      searchContainerStyle={styles.bar}
+      modalContentContainerStyle={[
+        styles.sheet,
+        { paddingTop: insets.top, paddingBottom: insets.bottom },
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { color: colors.text },
+  sheet: { flex: 1, backgroundColor: colors.ground },
+  bar: { padding: space.sm, borderBottomColor: colors.line, backgroundColor: colors.card },
+  search: { flex: 1, minWidth: 0 },
+  done: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.sm },
+  list: { gap: space.sm, padding: space.sm },
+});

@@ -1,0 +1,31 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { choiceLabel } from '../../questions/choices';
+import { createChoiceSearch } from '../../utils/choiceSearch';
+
+const BATCH = 30;
+
+/** The first choices that match a query. Only they reach the list, however long the whole is. */
+export function useChoiceMatches({ choices, language, languages }, isOpen, typedQuery) {
+  const query = useDeferredValue(typedQuery);
+  const [extended, setExtended] = useState(null);
+  const limit = extended?.query === query ? extended.limit : BATCH;
+  // The labels are read once the open list has been drawn, and before the first key.
+  const isInUse = useDeferredValue(isOpen);
+
+  const search = useMemo(
+    () =>
+      isInUse &&
+      createChoiceSearch(choices.map((choice) => choiceLabel(choice, language, languages))),
+    [isInUse, choices, language, languages],
+  );
+  const matches = useMemo(
+    () =>
+      search && query.trim()
+        ? search(query, limit).map((position) => choices[position])
+        : choices.slice(0, limit),
+    [search, choices, query, limit],
+  );
+
+  const showMore = () => matches.length === limit && setExtended({ query, limit: limit + BATCH });
+  return { matches, showMore };
+}

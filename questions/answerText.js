@@ -1,0 +1,93 @@
+import { dateTimeFields, shownYear } from '../utils/typedDates.js';
+import { choiceLabel, findChoice } from './choices.js';
+import { filledRows, headingOf } from './table/cells.js';
+
+const monthFormats = new Map();
+
+function monthName(month, language) {
+  if (!monthFormats.has(language))
+    monthFormats.set(language, new Intl.DateTimeFormat(language, { month: 'long' }));
+  return monthFormats.get(language).format(new Date(2000, month - 1, 15));
+}
+
+function date({ value }, { t, language }) {
+  const [, year, month, day] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(value) ?? [];
+  if (!year) return String(value);
+  return t('answers.date', {
+    day: Number(day),
+    month: monthName(month, language),
+    year: shownYear(year, language),
+  });
+}
+
+function dateTime({ value }, translator) {
+  const parts = dateTimeFields.split(String(value));
+  const zone = parts.zone && `(UTC${parts.zone.replace(/Z|\+00:00/, '')})`;
+  return [date({ value: parts.date }, translator), parts.time, zone].join(' ').trim();
+}
+
+const chosenLabels = ({ question, value, definition, language }) =>
+  [value]
+    .flat()
+    .map((one) =>
+      choiceLabel(findChoice(definition, question, one), language, definition.languages),
+    );
+
+const chosen = (answer) => chosenLabels(answer).join(', ');
+
+const ranked = (answer) =>
+  chosenLabels(answer)
+    .map((label, index) => `${index + 1}. ${label}`)
+    .join(', ');
+
+function table({ question, value, definition, language }, translator) {
+  const nameOf = (line) => headingOf(line, language, definition.languages);
+  const cellText = ({ column, value }) =>
+    `${nameOf(column)} ${answerText({ question: column, value, definition, language }, translator)}`;
+  return filledRows(question, value)
+    .map(({ row, cells }) => `${nameOf(row)}: ${cells.map(cellText).join(', ')}`)
+    .join('; ');
+}
+
+function point({ value: { lat, lon, accuracy_m } }, { t }) {
+  const place = [lat, lon].map((degrees) => Number(degrees).toFixed(5)).join(', ');
+  return accuracy_m ? t('answers.point', { place, metres: Math.ceil(accuracy_m) }) : place;
+}
+
+const shape = ({ question, value }, { t, formatNumber }) =>
+  question.shape === 'line'
+    ? t('answers.length', { metres: formatNumber(Math.round(value.length_m)) })
+    : t('answers.area', { metres: formatNumber(Math.round(value.area_m2)) });
+
+const file = ({ question, value }, { t, formatBytes }) =>
+  `${t(`questionTypes.${question.type}.name`)} (${formatBytes(value.bytes)})`;
+
+const WORDINGS = {
+  dropdown: chosen,
+  multi: chosen,
+  image_choice: chosen,
+  rank: ranked,
+  acknowledge: (_, { t }) => t('answers.confirmed'),
+  date,
+  today: date,
+  datetime: dateTime,
+  start: dateTime,
+  end: dateTime,
+  table,
+  geopoint: point,
+  'start-geopoint': point,
+  map_area: shape,
+  image: file,
+  audio: file,
+  video: file,
+  signature: file,
+};
+
+const asStored = ({ value }) => (typeof value === 'object' ? JSON.stringify(value) : String(value));
+
+/** `{ question, value, definition, language }` as one line of words. A blank gives ''. */
+export function answerText(answer, translator) {
+  if ((answer.value ?? '') === '') return '';
+  const word = WORDINGS[answer.question.type] ?? asStored;
+  return word(answer, translator).replace(/[\r\n]+/g, ' ');
+}

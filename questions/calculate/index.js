@@ -1,0 +1,3 @@
+import TextValue from '../../components/answers/TextValue';
+
+export default { icon: 'calculator-outline', Value: TextValue };

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import ChoiceRow from '../../components/answers/ChoiceRow';
+import ClearButton from '../../components/answers/ClearButton';
+import InBatches from '../../components/answers/InBatches';
+import ChoiceImage from '../../components/media/ChoiceImage';
+import { space } from '../../theme';
+import { choiceLabel } from '../choices';
+
+export default function ImageChoiceAnswer(props) {
+  const { value, choices, label, language, languages, readOnly, onChange } = props;
+  const renderChoice = (choice, index) => (
+    <ChoiceRow
+      key={index}
+      role="radio"
+      label={choiceLabel(choice, language, languages)}
+      picture={choice.image_key ? <ChoiceImage imageKey={choice.image_key} /> : null}
+      checked={choice.value === value}
+      disabled={readOnly}
+      onPress={() => onChange(choice.value)}
+      style={styles.tile}
+    />
+  );
+  return (
+    <>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
+        <InBatches items={choices} size={24} renderItem={renderChoice} />
+      </View>
+      <ClearButton {...props} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: space.sm,
+  },
+  tile: { width: '48.5%', justifyContent: 'flex-start', padding: space.sm },
+});

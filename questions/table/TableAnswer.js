@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import InBatches from '../../components/answers/InBatches';
+import Card from '../../components/Card';
+import Field from '../../components/Field';
+import Text from '../../components/Text';
+import { choicesOf, TYPES } from '../../functions/engine/index.js';
+import { space } from '../../theme';
+import { CELL_TYPES } from './cellTypes';
+import { cellOf, headingOf, withCell } from './cells';
+
+const isNumber = ({ type }) => type === 'integer' || type === 'decimal';
+// While one cell holds bad text the table has no value, but what was picked must stay in view.
+const isPicked = ({ type }) => TYPES[type].hasChoices || type === 'scale';
+
+/** Each row is a card that holds its cells, so that any table fits the narrowest phone. */
+export default function TableAnswer(props) {
+  const { question, raw, value, definition, language, languages, invalidCell } = props;
+
+  function renderCell(row, column) {
+    const { Answer } = CELL_TYPES[column.type];
+    const heading = headingOf(column, language, languages);
+    return (
+      <Field
+        key={column.key}
+        label={column.required ? `${heading}\u00A0*` : heading}
+        style={isNumber(column) ? styles.narrow : styles.wide}
+      >
+        <Answer
+          question={column}
+          label={`${headingOf(row, language, languages)}: ${heading}`}
+          raw={cellOf(raw, row, column)}
+          value={cellOf(isPicked(column) ? raw : value, row, column)}
+          choices={TYPES[column.type].hasChoices ? choicesOf(definition, column) : undefined}
+          language={language}
+          languages={languages}
+          invalid={invalidCell?.row === row.key && invalidCell.column === column.key}
+          readOnly={props.readOnly}
+          onChange={(typed) => props.onChange(withCell(raw, row, column, typed))}
+        />
+      </Field>
+    );
+  }
+
+  const renderRow = (row) => (
+    <Card key={row.key} style={styles.row}>
+      <Text variant="strong">{headingOf(row, language, languages)}</Text>
+      <View style={styles.cells}>{question.columns.map((column) => renderCell(row, column))}</View>
+    </Card>
+  );
+
+  return <InBatches items={question.rows} renderItem={renderRow} />;
+}
+
+const styles = StyleSheet.create({
+  row: { padding: space.md },
+  cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  narrow: { flexGrow: 1, flexBasis: 120 },
+  wide: { flexGrow: 2, flexShrink: 1, flexBasis: 260 },
+});
