@@ -1,0 +1,65 @@
+import { Fragment, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TYPES } from '../../functions/engine/index.js';
+import { useFill } from '../../stores/fill/context';
+import { shownItems } from '../../stores/fill/pages';
+import { space } from '../../theme';
+import Text from '../Text';
+import QuestionCard from './QuestionCard';
+import { labelAt, trailOf } from './wording';
+
+// A long page draws one screenful at once, and the rest in batches as it is scrolled.
+const FIRST_SCREEN = 4;
+const BATCH = 30;
+
+const factsAt = (interview, path) => ({
+  path,
+  label: labelAt(interview, path),
+  hint: interview.textAt(path, 'hint'),
+  guidance: interview.textAt(path, 'guidance_hint'),
+  required: interview.isRequired(path),
+  readOnly: interview.isReadOnly(path),
+  error: interview.errorAt(path),
+});
+
+export default function QuestionPage({ reveal, endsReached }) {
+  const { interview, page, refusals } = useFill('page', 'refusals', 'revision');
+  const items = shownItems(interview, page);
+
+  const [refused, setRefused] = useState({ count: 0, at: -1, furthest: 0 });
+  if (refused.count !== refusals) {
+    const at = items.findIndex(({ path }) => interview.errorAt(path));
+    setRefused({ count: refusals, at, furthest: Math.max(at, refused.furthest) });
+  }
+  const drawn = useDeferredValue(refused.furthest + BATCH * (endsReached + 1), FIRST_SCREEN);
+
+  const groupOf = (item) =>
+    item ? trailOf(interview, item.containers, page.scope, page.step.containers.length) : '';
+
+  return (
+    <View style={styles.page}>
+      {items.slice(0, drawn).map((item, index) => {
+        const { question, path, containers } = item;
+        const group = containers !== items[index - 1]?.containers && groupOf(item);
+        return (
+          <Fragment key={question.key}>
+            {group ? <Text variant="heading">{group}</Text> : null}
+            <QuestionCard
+              question={question}
+              facts={factsAt(interview, path)}
+              raw={interview.rawAt(path)}
+              value={interview.valueAt(path)}
+              choices={TYPES[question.type].hasChoices ? interview.choicesAt(path) : undefined}
+              isAlone={page.step.items.length === 1}
+              isChecked={refusals > 0}
+              revealCount={index === refused.at ? refusals : 0}
+              reveal={reveal}
+            />
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: space.xl } });
