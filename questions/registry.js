@@ -1,5 +1,6 @@
 import acknowledge from './acknowledge';
 import audio from './audio';
+import barcode from './barcode';
 import calculate from './calculate';
 import date from './date';
 import datetime from './datetime';
@@ -46,6 +47,7 @@ export const QUESTION_TYPES = {
   audio,
   video,
   signature,
+  barcode,
   table,
   monitoring,
   note,
