@@ -1,15 +1,9 @@
-import { LIMITS } from '../../functions/engine/limits.js';
-import { AppError } from '../AppError.js';
 import { readCsvRows } from './csvRows.js';
+import { checkFileSize } from './fileSize.js';
 import { readWorkbook } from './workbook.js';
 
+export { checkFileSize };
 export { plainName } from './rows.js';
-
-/** Refuses a file by its size alone, before it is read into memory. */
-export function checkFileSize({ name, size }) {
-  if (size > LIMITS.workbookBytes)
-    throw new AppError('workbook_too_large', { file: name, limit: LIMITS.workbookBytes / 1e6 });
-}
 
 /**
  * The sheets of an .xlsx or .csv file, each `{ name, rows }`, or an AppError that names the cause.
