@@ -5,7 +5,7 @@ import { Refusal } from '../contract/refusals/index.js';
 import { ADMINS } from '../contract/roles.js';
 import { requireSurvey } from '../core/access.js';
 import { audit } from '../core/audit.js';
-import { docRef } from '../core/database.js';
+import { docRef, serverTime } from '../core/database.js';
 import { id } from '../core/inputs.js';
 import { LIMITS } from '../engine/limits.js';
 import { memberIds, surveyIds, target } from './inputs.js';
@@ -21,6 +21,12 @@ import { requireSurveys } from './surveys.js';
 
 const SURVEYS_A_COMMIT = 20;
 
+function loggedAs({ active, target }) {
+  if (!active) return 'unassigned';
+  if (target === undefined) return 'assigned';
+  return target ? 'assigned_with_target' : 'assigned_without_target';
+}
+
 function reassignPeople(commit, admin, people, surveys, { active, target }) {
   const change = { survey_ids: surveys.map((survey) => survey.id), active, target };
   const changed = [];
@@ -30,10 +36,8 @@ function reassignPeople(commit, admin, people, surveys, { active, target }) {
     savePerson(commit, { ...person, assigned }, person);
     changed.push(person);
   }
-  auditPeople(commit, admin, active ? 'assigned' : 'unassigned', changed, {
-    titles: surveys.map(({ title }) => title),
-    ...(active && target !== undefined && { target }),
-  });
+  const titles = surveys.map(({ title }) => title);
+  auditPeople(commit, admin, loggedAs(change), changed, { titles, target: target ?? null });
 }
 
 /** Gives `began_at`: a person stamped later than that has the change. */
@@ -58,7 +62,11 @@ function markForAll(admin, { survey_id, active, target }) {
     const survey = await requireSurvey(admin.org_id, survey_id, transaction);
     const wanted = target === undefined ? survey.assign_all_target : target;
     const assign_all_target = active ? (wanted ?? null) : null;
-    transaction.update(docRef('surveys', survey_id), { assign_all: active, assign_all_target });
+    transaction.update(docRef('surveys', survey_id), {
+      assign_all: active,
+      assign_all_target,
+      assign_all_at: serverTime(),
+    });
     audit(transaction, admin, active ? 'assigned_to_all' : 'unassigned_from_all', {
       survey_id,
       title: survey.title,

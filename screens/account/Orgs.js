@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import SignOutButton from '../../components/account/SignOutButton';
 import Badge from '../../components/Badge';
@@ -9,20 +9,21 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import { LIMITS } from '../../functions/engine/limits.js';
-import { chooseOrg, createOrg } from '../../stores/account';
+import { createOrg } from '../../stores/account';
 import { useSession } from '../../stores/session';
 import { useTranslator } from '../../stores/settings';
 import { useAction } from '../../stores/useAction';
+import { useEnterOrg } from '../../stores/useEnterOrg';
 
-export default function Orgs({ navigation }) {
+const WaysToJoin = lazy(() => import('../../components/joining/WaysToJoin'));
+
+export default function Orgs() {
   const { t } = useTranslator();
   const { user, org_id, memberships } = useSession((state) => state.session);
   const [newOrgId] = useState(uuid);
   const [name, setName] = useState('');
   const creating = useAction(() => createOrg(newOrgId, name));
-  const choosing = useAction((chosen) =>
-    chosen === org_id ? navigation.popToTop() : chooseOrg(chosen),
-  );
+  const choosing = useAction(useEnterOrg());
 
   return (
     <Screen>
@@ -43,6 +44,9 @@ export default function Orgs({ navigation }) {
         </Card>
       ))}
       <ErrorNotice error={choosing.error} />
+      <Suspense>
+        <WaysToJoin />
+      </Suspense>
       <Card>
         <Text variant="heading">{t('account.newOrg')}</Text>
         <TextField

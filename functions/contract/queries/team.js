@@ -34,8 +34,13 @@ export const countsOfMember = (orgId, memberId) =>
   inOrg('counts', orgId, ['member_id', '==', memberId]);
 export const submissionsOfOrg = (orgId) => inOrg('submissions', orgId);
 
-export const auditLogOf = (orgId, limit) => ({
+/** Newest first. The entries of one commit share a time, so going on `after` one takes its id too. */
+export const auditLogOf = (orgId, limit, after) => ({
   ...inOrg('auditLog', orgId),
-  orderBy: [['created_at', 'desc']],
+  orderBy: [
+    ['created_at', 'desc'],
+    ['__name__', 'desc'],
+  ],
+  startAfter: after && [after.created_at, after.id],
   limit,
 });

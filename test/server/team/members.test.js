@@ -48,7 +48,8 @@ describe('an assignment', () => {
     await assign(org.designer, { target: 40 });
     await assign(org.designer);
     expect(await assignmentOf(org.designer)).toMatchObject({ active: true, target: 40 });
-    expect(await team.logged('assigned')).toMatchObject([
+    expect(await team.logged('assigned')).toEqual([]);
+    expect(await team.logged('assigned_with_target')).toMatchObject([
       { details: { people: [{ name: 'Test designer' }], titles: ['Wells'], target: 40 } },
     ]);
     await assign(org.designer, { target: null });
