@@ -21,7 +21,7 @@ const toFix = ({ coords, timestamp, mocked = false }) => ({
  * Runs the GPS, and returns how to stop it. `onFix` gets each new fix as a geopoint, and null
  * when the last one has gone stale. After location_no_fix the search goes on.
  */
-export function watchLocation(onFix, onError) {
+export function watchLocation(onFix, onError, { ignores } = {}) {
   let stopped = false;
   let stopPositions;
   let timer;
@@ -37,8 +37,11 @@ export function watchLocation(onFix, onError) {
   }
 
   function receive(position) {
+    const fix = toFix(position);
+    // iOS marks a position that it could not work out with a negative accuracy.
+    if (fix.accuracy_m < 0 || ignores?.(fix)) return;
     afterSilence(FIX_LIFE_MS, restart);
-    onFix(toFix(position));
+    onFix(fix);
   }
 
   async function start({ ask, patience }) {

@@ -1,4 +1,6 @@
-import { mapStep } from '../map/packs/step';
+import { clock } from '../device/clock';
+import { mapbox } from '../map/mapbox';
+import { packDownloads } from '../map/packs/downloads';
 
 /**
  * What a survey needs on the device besides its form. Home names a step by `field.parts.<name>`.
@@ -15,4 +17,4 @@ import { mapStep } from '../map/packs/step';
  *
  * Home loads this file, so a step imports anything large on demand.
  */
-export const DOWNLOAD_STEPS = [mapStep];
+export const DOWNLOAD_STEPS = [packDownloads({ mapbox, clock })];

@@ -22,7 +22,7 @@ const packsOf = (packs, form) =>
 const packFor = (packs, form, plan) =>
   packsOf(packs, form).find((pack) => contentOf(pack) === contentOf(plan));
 
-/** The work of the sync's map step. `mapbox` is map/mapboxApi, or null without a token. */
+/** The sync's download step for maps. `mapbox` is map/mapboxApi, or null without a token. */
 export function packDownloads({ mapbox, clock }) {
   async function fetchPack(id, { packs, server, shouldPause, onProgress }) {
     const pack = packs.get(id);
@@ -69,6 +69,8 @@ export function packDownloads({ mapbox, clock }) {
   }
 
   return {
+    name: 'map',
+    appliesTo: ({ region }) => Boolean(region?.file || region?.area?.mapbox),
     isReady,
     drop,
 
