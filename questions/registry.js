@@ -7,10 +7,12 @@ import datetime from './datetime';
 import decimal from './decimal';
 import dropdown from './dropdown';
 import email from './email';
+import geopoint from './geopoint';
 import hidden from './hidden';
 import image from './image';
 import image_choice from './image_choice';
 import integer from './integer';
+import map_area from './map_area';
 import metadata from './metadata';
 import monitoring from './monitoring';
 import multi from './multi';
@@ -43,6 +45,8 @@ export const QUESTION_TYPES = {
   datetime,
   phone,
   email,
+  geopoint,
+  map_area,
   image,
   audio,
   video,
