@@ -52,8 +52,7 @@ export const exportWithId = (orgId, id) => ({
   ],
 });
 
-export const exportsBegunBefore = (date) => ({
-  collection: 'exports',
-  where: [['started_at', '<', date]],
-  limit: 10,
+export const historyOf = (orgId, submissionId) => ({
+  collection: `submissions/${submissionId}/history`,
+  where: [['org_id', '==', orgId]],
 });
