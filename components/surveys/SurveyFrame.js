@@ -38,13 +38,16 @@ export default function SurveyFrame({ children }) {
     navigation.setOptions({ title, headerRight });
   }, [navigation, title, status]);
 
+  // The filters go along to the next tab, and what names one response stays behind.
+  const { submissionId, file, ...carried } = params;
+  const open = (route) => navigation.popTo(route, carried, { merge: true });
   const tabs = TABS.filter(({ roles }) => roles.includes(role)).map(({ route, label }) => ({
     value: route,
     label: t(label),
   }));
   return (
     <View style={shared.fill}>
-      <Tabs tabs={tabs} value={name} onChange={(route) => navigation.replace(route, params)} />
+      <Tabs tabs={tabs} value={name} onChange={open} />
       <Loaded state={survey}>{children}</Loaded>
     </View>
   );
