@@ -1,5 +1,5 @@
 import { lazy } from 'react';
-import { AUTHORS, ROLES } from '../../functions/contract/roles.js';
+import { AUTHORS, ROLES, STAFF } from '../../functions/contract/roles.js';
 
 export default [
   {
@@ -15,6 +15,14 @@ export default [
     title: 'packs.add',
     component: lazy(() => import('../../screens/field/MapDownload')),
     access: ROLES,
+  },
+  {
+    name: 'ResponseMap',
+    path: 'surveys/:surveyId/map',
+    title: 'surveyTabs.map',
+    component: lazy(() => import('../../screens/dashboard/ResponseMap')),
+    access: STAFF,
+    dashboard: true,
   },
   {
     name: 'SurveyRegion',
