@@ -2,6 +2,7 @@ import account from './account.json';
 import builder from './builder.json';
 import capture from './capture.json';
 import common from './common.json';
+import engine from './engine.json';
 import field from './field.json';
 import fill from './fill.json';
 import importing from './import.json';
@@ -15,6 +16,7 @@ import surveys from './surveys.json';
 import team from './team.json';
 
 export default [
+  engine,
   common,
   account,
   field,

@@ -3,8 +3,8 @@ import { Flaw } from '../Flaw.js';
 import { isMissing, isRecord, isText } from '../json.js';
 import { LIMITS } from '../limits.js';
 
-// A field that the engine does not know is kept, so it must be safe to copy and compare.
-const UNKNOWN_FIELD_DEPTH = 4;
+// Even a field that the engine does not know is kept, so it must be safe to copy and compare.
+const DEEPEST_FIELD = 10;
 
 const isShallow = (value, depth) =>
   typeof value !== 'object' ||
@@ -55,7 +55,7 @@ function holdsItsKind(build, key, field, value) {
     case 'step':
       return Number.isFinite(value) && value > 0;
     default:
-      return isShallow(value, UNKNOWN_FIELD_DEPTH);
+      return isShallow(value, DEEPEST_FIELD);
   }
 }
 
@@ -85,7 +85,9 @@ export const areLanguages = (languages) =>
   new Set(languages).size === languages.length;
 
 export function checkForm(build) {
-  checkFields(build, build.definition, null, true);
-  if (!areLanguages(build.definition.languages))
+  // The lists can be long, and are checked as they are added.
+  const { lists, ...fields } = build.definition;
+  checkFields(build, fields, null, true);
+  if (!areLanguages(fields.languages))
     build.report(null, 'languages', new Flaw('bad_languages', { limit: LIMITS.formLanguages }));
 }
