@@ -5,12 +5,16 @@ import { fromFirebase, rethrow } from './firebaseErrors';
 export const db = sdk.getFirestore(app);
 if (emulators) sdk.connectFirestoreEmulator(db, emulators.host, emulators.firestore);
 
+// A cursor that has been stored holds its timestamp as plain numbers.
+const revived = (value) =>
+  value?.nanoseconds === undefined ? value : new sdk.Timestamp(value.seconds, value.nanoseconds);
+
 function buildQuery({ collection, where = [], orderBy = [], startAfter, limit }) {
   return sdk.query(
     sdk.collection(db, collection),
     ...where.map((filter) => sdk.where(...filter)),
     ...orderBy.map((order) => sdk.orderBy(...order)),
-    ...(startAfter ? [sdk.startAfter(...startAfter)] : []),
+    ...(startAfter ? [sdk.startAfter(...startAfter.map(revived))] : []),
     ...(limit ? [sdk.limit(limit)] : []),
   );
 }

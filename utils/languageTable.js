@@ -1,4 +1,5 @@
 import table from '../locales/generated/languageTable.js';
+import { foldText } from './foldText.js';
 
 let languages;
 
@@ -9,19 +10,13 @@ export const allLanguages = () =>
     return { code, name, nativeName, rtl: direction === 'rtl' };
   }));
 
-const fold = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** The language with this code, English name or native name, whatever its case and accents. */
 export function findLanguage(codeOrName) {
-  const wanted = fold(codeOrName);
+  const wanted = foldText(codeOrName);
   return (
     allLanguages().find(({ code }) => code === codeOrName) ??
     allLanguages().find(({ code, name, nativeName }) =>
-      [code, name, nativeName].some((text) => fold(text) === wanted),
+      [code, name, nativeName].some((text) => foldText(text) === wanted),
     )
   );
 }

@@ -23,7 +23,11 @@ export function checkWithEngine(definition, { placed, lists, settings, header },
   const add = (list, found) =>
     findings.fromEngine(list, rowOf(found), found, columnOfField(found.field));
 
-  for (const problem of compileForm(definition).problems) add(findings.errors, problem);
+  for (const problem of compileForm(definition).problems) {
+    const isBadBound = problem.code === 'bad_field' && ['min', 'max'].includes(problem.field);
+    if (isBadBound) findings.error(rowOf(problem), 'bad_bound', { column: problem.field });
+    else add(findings.errors, problem);
+  }
 
   const told = new Set();
   for (const warning of formWarnings(definition)) {

@@ -41,6 +41,10 @@ const MEANINGS = new Map([
   ...aliases({ type: 'map_area', shape: 'line' }, 'geotrace'),
   ...aliases({ type: 'image' }, 'photo'),
   ...aliases({ type: 'acknowledge' }, 'trigger'),
+  ...['string', 'text', 'int', 'integer', 'decimal', 'date', 'geopoint', 'binary'].map((kind) => [
+    `hidden_${kind}`,
+    { type: 'hidden' },
+  ]),
   ...aliases({ type: 'start' }, 'start_time'),
   ...aliases({ type: 'end' }, 'end_time'),
   ...aliases({ type: 'deviceid' }, 'device_id', 'imei'),

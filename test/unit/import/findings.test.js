@@ -1,7 +1,7 @@
 import { importSheets, rows, YES_NO } from './importing';
 
 const HEADER =
-  'type | name | label | relevant | appearance | trigger | choice_filter | media::image';
+  'type | name | label | relevant | appearance | trigger | choice_filter | media::image | min';
 const importRows = (...lines) =>
   importSheets({
     survey: rows(HEADER, 'select_one yn | first | First', ...lines),
@@ -26,6 +26,7 @@ test.each([
   ['text | a | A | /data/first = 1', 'Write ${first} instead'],
   ["select_one yn | a | A | | search('towns')", 'select_one_from_file'],
   ['text | a | A | | | ${first}', 'trigger column'],
+  ['date | a | A | | | | | | 01/02/2026', 'as YYYY-MM-DD'],
   ['end_group', 'no begin_group'],
 ])('an error: %s', async (line, reason) => {
   const { errors } = await importRows(line);

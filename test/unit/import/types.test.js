@@ -19,6 +19,7 @@ test.each([
   ['rank yn', { type: 'rank', list: 'yn' }],
   ['image_choice yn', { type: 'image_choice', list: 'yn' }],
   ['start-geopoint', { type: 'start-geopoint' }],
+  ['hidden string', { type: 'hidden' }],
   ['simserial', { type: 'hidden' }],
   ...['phone', 'email', 'signature', 'barcode', 'monitoring', 'audio'].map((type) => [
     type,
