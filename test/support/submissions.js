@@ -1,0 +1,1 @@
+export { makeRecord, submitAnswers, submitRecords } from '../../demo/submissions.js';
