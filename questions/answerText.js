@@ -1,6 +1,6 @@
 import { dateTimeFields, shownYear } from '../utils/typedDates.js';
-import { choiceLabel, findChoice } from './choices.js';
-import { filledRows, headingOf } from './table/cells.js';
+import { labelOf, findChoice } from './choices.js';
+import { cellOf } from './table/cells.js';
 
 const monthFormats = new Map();
 
@@ -26,12 +26,13 @@ function dateTime({ value }, translator) {
   return [date({ value: parts.date }, translator), parts.time, zone].join(' ').trim();
 }
 
-const chosenLabels = ({ question, value, definition, language }) =>
-  [value]
+const nameOf = (item, { definition: { languages }, language, fillText }) =>
+  labelOf(item, { language, languages, fillText });
+
+const chosenLabels = (answer) =>
+  [answer.value]
     .flat()
-    .map((one) =>
-      choiceLabel(findChoice(definition, question, one), language, definition.languages),
-    );
+    .map((one) => nameOf(findChoice(answer.definition, answer.question, one), answer));
 
 const chosen = (answer) => chosenLabels(answer).join(', ');
 
@@ -40,14 +41,28 @@ const ranked = (answer) =>
     .map((label, index) => `${index + 1}. ${label}`)
     .join(', ');
 
-function table({ question, value, definition, language }, translator) {
-  const nameOf = (line) => headingOf(line, language, definition.languages);
-  const cellText = ({ column, value }) =>
-    `${nameOf(column)} ${answerText({ question: column, value, definition, language }, translator)}`;
-  return filledRows(question, value)
-    .map(({ row, cells }) => `${nameOf(row)}: ${cells.map(cellText).join(', ')}`)
-    .join('; ');
+/** A table's rows that hold an answer, as `[{ name, cells: [[columnName, words]] }]`. */
+export function tableInWords(answer, translator) {
+  const { rows, columns } = answer.question;
+  const cellsOf = (row) =>
+    columns
+      .map((column) => [
+        nameOf(column, answer),
+        answerText(
+          { ...answer, question: column, value: cellOf(answer.value, row, column) },
+          translator,
+        ),
+      ])
+      .filter(([, words]) => words);
+  return rows
+    .map((row) => ({ name: nameOf(row, answer), cells: cellsOf(row) }))
+    .filter(({ cells }) => cells.length);
 }
+
+const table = (answer, translator) =>
+  tableInWords(answer, translator)
+    .map(({ name, cells }) => `${name}: ${cells.map((cell) => cell.join(' ')).join(', ')}`)
+    .join('; ');
 
 function point({ value: { lat, lon, accuracy_m } }, { t }) {
   const place = [lat, lon].map((degrees) => Number(degrees).toFixed(5)).join(', ');

@@ -1,4 +1,5 @@
 import { choicesOf, translate } from '../functions/engine/index.js';
+import { plainText } from '../utils/markdown.js';
 
 const indexes = new WeakMap();
 
@@ -20,5 +21,14 @@ export function findChoice(definition, question, value) {
   return indexes.get(choices).get(value) ?? { value };
 }
 
-export const choiceLabel = (choice, language, languages) =>
-  translate(choice.label, language, languages) || String(choice.value);
+const MAY_BE_MARKED = /[$*_#[<\\]/;
+
+/**
+ * The plain label of a choice, or of a table's row or column. `fillText(textByLanguage)`, where
+ * there are answers at hand, gives a text's parts with each `${key}` filled in.
+ */
+export function labelOf({ label, value, key }, { language, languages, fillText }) {
+  const text = translate(label, language, languages);
+  if (MAY_BE_MARKED.test(text)) return plainText(fillText?.(label) ?? [{ text }]);
+  return text || String(value ?? key);
+}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { choiceLabel } from '../../questions/choices';
+import { labelOf } from '../../questions/choices';
 import { useTranslator } from '../../stores/settings';
 import { space } from '../../theme';
 import ChoiceImage from '../media/ChoiceImage';
@@ -16,7 +16,7 @@ const needsSearch = ({ appearance = '' }, choices) =>
 
 /** One choice, or with `multiple` several: as rows if they are few, and else behind a search. */
 export default function ChoiceAnswer({ multiple, ...props }) {
-  const { question, value, choices, label, language, languages, readOnly, onChange } = props;
+  const { question, value, choices, label, readOnly, onChange } = props;
   const { t } = useTranslator();
   // A baseline's choice may have left the list since.
   const chosen = useMemo(
@@ -39,7 +39,7 @@ export default function ChoiceAnswer({ multiple, ...props }) {
     <ChoiceRow
       key={key}
       role={multiple ? 'checkbox' : 'radio'}
-      label={choiceLabel(choice, language, languages)}
+      label={labelOf(choice, props)}
       picture={
         choice.image_key ? <ChoiceImage imageKey={choice.image_key} style={styles.picture} /> : null
       }

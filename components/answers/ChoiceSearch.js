@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { choiceLabel } from '../../questions/choices';
+import { labelOf } from '../../questions/choices';
 import { useTranslator } from '../../stores/settings';
 import { colors, shared, space, TOUCH_TARGET, typography } from '../../theme';
 import Icon from '../Icon';
@@ -24,7 +24,7 @@ function Done() {
 
 /** A field that opens a list of any length over the whole screen, with a search above it. */
 export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props }) {
-  const { choices, label, language, languages, invalid } = props;
+  const { choices, label, invalid } = props;
   const { t, formatNumber } = useTranslator();
   const insets = useSafeAreaInsets();
   const [isOpen, setOpen] = useState(false);
@@ -34,7 +34,7 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
 
   const summary =
     !multiple && chosen.length
-      ? choiceLabel(chosen[0], language, languages)
+      ? labelOf(chosen[0], props)
       : t('answers.chooseFrom', { total: formatNumber(choices.length) });
   const afterChoosing = multiple ? undefined : () => setOpen(false);
 

@@ -1,11 +1,11 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { choiceLabel } from '../../questions/choices';
+import { labelOf } from '../../questions/choices';
 import { createChoiceSearch } from '../../utils/choiceSearch';
 
 const BATCH = 30;
 
 /** The first choices that match a query. Only they reach the list, however long the whole is. */
-export function useChoiceMatches({ choices, language, languages }, isOpen, typedQuery) {
+export function useChoiceMatches({ choices, language, languages, fillText }, isOpen, typedQuery) {
   const query = useDeferredValue(typedQuery);
   const [extended, setExtended] = useState(null);
   const limit = extended?.query === query ? extended.limit : BATCH;
@@ -15,8 +15,10 @@ export function useChoiceMatches({ choices, language, languages }, isOpen, typed
   const search = useMemo(
     () =>
       isInUse &&
-      createChoiceSearch(choices.map((choice) => choiceLabel(choice, language, languages))),
-    [isInUse, choices, language, languages],
+      createChoiceSearch(
+        choices.map((choice) => labelOf(choice, { language, languages, fillText })),
+      ),
+    [isInUse, choices, language, languages, fillText],
   );
   const matches = useMemo(
     () =>

@@ -49,7 +49,7 @@ function Pages({ isPreview, onFinalize }) {
 export default function FillView({ store, ...props }) {
   return (
     <FillContext value={store}>
-      <Pages {...props} />
+      <Pages key={store.getState().id} {...props} />
     </FillContext>
   );
 }

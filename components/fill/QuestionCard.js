@@ -41,6 +41,7 @@ function QuestionCard({ question, facts, isAlone, isChecked, revealCount, reveal
   const translator = useTranslator();
   const { t } = translator;
   const { Answer, isInvalidUntilWhole } = QUESTION_TYPES[question.type];
+  const [fillText] = useState(() => (texts) => fill.interview.textAt(path, texts));
 
   // An error waits for a pause in typing, and one about an unfinished answer waits for Next.
   const isResting = useSettled(answer.raw);
@@ -76,6 +77,7 @@ function QuestionCard({ question, facts, isAlone, isChecked, revealCount, reveal
           definition={fill.definition}
           language={fill.language}
           languages={fill.definition.languages}
+          fillText={fillText}
           invalid={Boolean(shownError)}
           invalidCell={shownError?.cell}
           readOnly={readOnly}

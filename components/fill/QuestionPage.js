@@ -1,6 +1,5 @@
 import { Fragment, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TYPES } from '../../functions/engine/index.js';
 import { useFill } from '../../stores/fill/context';
 import { shownItems } from '../../stores/fill/pages';
 import { space } from '../../theme';
@@ -20,6 +19,11 @@ const factsAt = (interview, path) => ({
   required: interview.isRequired(path),
   readOnly: interview.isReadOnly(path),
   error: interview.errorAt(path),
+  // A choice may quote an answer on the same page.
+  choiceLabels: interview
+    .choicesAt(path)
+    .slice(0, BATCH)
+    .map(({ label }) => interview.textAt(path, label)),
 });
 
 export default function QuestionPage({ reveal, endsReached }) {
@@ -49,7 +53,7 @@ export default function QuestionPage({ reveal, endsReached }) {
               facts={factsAt(interview, path)}
               raw={interview.rawAt(path)}
               value={interview.valueAt(path)}
-              choices={TYPES[question.type].hasChoices ? interview.choicesAt(path) : undefined}
+              choices={interview.choicesAt(path)}
               isAlone={page.step.items.length === 1}
               isChecked={refusals > 0}
               revealCount={index === refused.at ? refusals : 0}

@@ -51,6 +51,7 @@ export default function ReviewPage() {
       value={interview.valueAt(item.path)}
       definition={form.definition}
       language={form.language}
+      fillText={(texts) => interview.textAt(item.path, texts)}
       action={
         <IconButton
           icon="create-outline"

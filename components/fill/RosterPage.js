@@ -29,7 +29,11 @@ function Entry({ index }) {
   const [first = t('fill.emptyEntry'), ...others] = pages
     .filter(({ scope }) => scope.length === path.length)
     .flatMap((inside) => shownItems(interview, inside))
-    .map(({ question, path }) => ({ question, value: interview.valueAt(path) }))
+    .map(({ question, path }) => ({
+      question,
+      value: interview.valueAt(path),
+      fillText: (texts) => interview.textAt(path, texts),
+    }))
     .filter(({ value }) => value !== null)
     .slice(0, 3)
     .map((answer) => answerText({ ...answer, definition, language }, translator));

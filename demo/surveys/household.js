@@ -1,5 +1,4 @@
-const text = (en, th) => ({ en, th });
-const choice = (value, en, th) => ({ value, label: text(en, th) });
+import { choice, text } from '../bilingual.js';
 
 const household = {
   type: 'section',

@@ -4,15 +4,15 @@ import ClearButton from '../../components/answers/ClearButton';
 import InBatches from '../../components/answers/InBatches';
 import ChoiceImage from '../../components/media/ChoiceImage';
 import { space } from '../../theme';
-import { choiceLabel } from '../choices';
+import { labelOf } from '../choices';
 
 export default function ImageChoiceAnswer(props) {
-  const { value, choices, label, language, languages, readOnly, onChange } = props;
+  const { value, choices, label, readOnly, onChange } = props;
   const renderChoice = (choice, index) => (
     <ChoiceRow
       key={index}
       role="radio"
-      label={choiceLabel(choice, language, languages)}
+      label={labelOf(choice, props)}
       picture={choice.image_key ? <ChoiceImage imageKey={choice.image_key} /> : null}
       checked={choice.value === value}
       disabled={readOnly}

@@ -4,7 +4,7 @@ import InBatches from '../../components/answers/InBatches';
 import Text from '../../components/Text';
 import { useTranslator } from '../../stores/settings';
 import { colors, space } from '../../theme';
-import { choiceLabel } from '../choices';
+import { labelOf } from '../choices';
 
 const Place = ({ place }) => (
   <View style={[styles.place, place > 0 && styles.taken]}>
@@ -16,14 +16,14 @@ const Place = ({ place }) => (
 
 /** Choices are ranked by tapping them in order, so the list's own order is never an answer. */
 export default function RankAnswer(props) {
-  const { raw, choices, label, language, languages, readOnly, onChange } = props;
+  const { raw, choices, label, readOnly, onChange } = props;
   const { t } = useTranslator();
   const offered = new Set(choices.map(({ value }) => value));
   const order = [raw ?? []].flat().filter((value) => offered.has(value));
 
   function renderChoice(choice, index) {
     const place = order.indexOf(choice.value) + 1;
-    const name = choiceLabel(choice, language, languages);
+    const name = labelOf(choice, props);
     const others = order.filter((value) => value !== choice.value);
     return (
       <ChoiceRow

@@ -5,8 +5,9 @@ import Field from '../../components/Field';
 import Text from '../../components/Text';
 import { choicesOf, TYPES } from '../../functions/engine/index.js';
 import { space } from '../../theme';
+import { labelOf } from '../choices';
 import { CELL_TYPES } from './cellTypes';
-import { cellOf, headingOf, withCell } from './cells';
+import { cellOf, withCell } from './cells';
 
 const isNumber = ({ type }) => type === 'integer' || type === 'decimal';
 // While one cell holds bad text the table has no value, but what was picked must stay in view.
@@ -18,7 +19,7 @@ export default function TableAnswer(props) {
 
   function renderCell(row, column) {
     const { Answer } = CELL_TYPES[column.type];
-    const heading = headingOf(column, language, languages);
+    const heading = labelOf(column, props);
     return (
       <Field
         key={column.key}
@@ -27,12 +28,13 @@ export default function TableAnswer(props) {
       >
         <Answer
           question={column}
-          label={`${headingOf(row, language, languages)}: ${heading}`}
+          label={`${labelOf(row, props)}: ${heading}`}
           raw={cellOf(raw, row, column)}
           value={cellOf(isPicked(column) ? raw : value, row, column)}
           choices={TYPES[column.type].hasChoices ? choicesOf(definition, column) : undefined}
           language={language}
           languages={languages}
+          fillText={props.fillText}
           invalid={invalidCell?.row === row.key && invalidCell.column === column.key}
           readOnly={props.readOnly}
           onChange={(typed) => props.onChange(withCell(raw, row, column, typed))}
@@ -43,7 +45,7 @@ export default function TableAnswer(props) {
 
   const renderRow = (row) => (
     <Card key={row.key} style={styles.row}>
-      <Text variant="strong">{headingOf(row, language, languages)}</Text>
+      <Text variant="strong">{labelOf(row, props)}</Text>
       <View style={styles.cells}>{question.columns.map((column) => renderCell(row, column))}</View>
     </Card>
   );

@@ -5,6 +5,7 @@ import { tally } from './outline.js';
 import { isRoster, listPages, pageAfter, pageAt, pageBefore, pathOf, REVIEW } from './pages.js';
 
 const AT_REVIEW = 'review';
+let storeCount = 0;
 
 const positionOf = (page) => (page === REVIEW ? AT_REVIEW : pathOf(page));
 
@@ -51,6 +52,7 @@ export function createFill({ definition, interview, language, position, isStored
     const settled = () => Promise.allSettled(pending);
 
     return {
+      id: ++storeCount,
       definition,
       interview,
       language,
