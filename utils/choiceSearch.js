@@ -1,7 +1,6 @@
-const ACCENTS = /[\u0300-\u036f]/g;
-const SEPARATOR = '\0';
+import { foldText } from './foldText.js';
 
-const fold = (text) => text.normalize('NFKD').replace(ACCENTS, '').toLowerCase();
+const SEPARATOR = '\0';
 
 /**
  * Gives `search(query, limit)`: the positions of the labels that hold every word of the query,
@@ -9,11 +8,11 @@ const fold = (text) => text.normalize('NFKD').replace(ACCENTS, '').toLowerCase()
  */
 export function createChoiceSearch(labels) {
   // Folding one long text is several times as fast as folding each label.
-  const together = fold(labels.join(SEPARATOR)).split(SEPARATOR);
-  const folded = together.length === labels.length ? together : labels.map(fold);
+  const together = foldText(labels.join(SEPARATOR)).split(SEPARATOR);
+  const folded = together.length === labels.length ? together : labels.map(foldText);
 
   return function search(query, limit) {
-    const phrase = fold(query).trim();
+    const phrase = foldText(query).trim();
     const words = phrase.split(/\s+/);
     const [exact, starting, others] = [[], [], []];
     folded.forEach((label, position) => {

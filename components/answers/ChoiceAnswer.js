@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { labelOf } from '../../questions/choices';
 import { useTranslator } from '../../stores/settings';
@@ -14,18 +13,17 @@ const MOST_ROWS = 12;
 const needsSearch = ({ appearance = '' }, choices) =>
   choices.length > MOST_ROWS || /\b(minimal|autocomplete|search)\b/.test(appearance);
 
+// A baseline's choice may have left the list since.
+const chosenAmong = (choices, value) =>
+  [value ?? []]
+    .flat()
+    .map((one) => choices.find((choice) => choice.value === one) ?? { value: one });
+
 /** One choice, or with `multiple` several: as rows if they are few, and else behind a search. */
 export default function ChoiceAnswer({ multiple, ...props }) {
   const { question, value, choices, label, readOnly, onChange } = props;
   const { t } = useTranslator();
-  // A baseline's choice may have left the list since.
-  const chosen = useMemo(
-    () =>
-      [value ?? []]
-        .flat()
-        .map((one) => choices.find((choice) => choice.value === one) ?? { value: one }),
-    [choices, value],
-  );
+  const chosen = chosenAmong(choices, value);
 
   if (!choices.length && !readOnly) return <Text color="muted">{t('answers.noChoices')}</Text>;
 
