@@ -39,6 +39,7 @@ export const LIMITS = {
   packTiles: 6000,
   exportBytes: 400 * MB,
   exportSeconds: 1800,
+  backupBytes: 2000 * MB,
 
   batchRecords: 20,
   batchBytes: 1 * MB,
