@@ -24,8 +24,12 @@ export async function openDrafts(context, isFinalized) {
     return damaged.parse(format, await texts.read(id), { id, kind: 'draft', erase });
   }
 
+  async function requireUnfinalized(id) {
+    if (await isFinalized(id)) throw new AppError('already_finalized');
+  }
+
   async function write({ id, survey_id, label, ...rest }) {
-    if (finalized.has(id)) throw new AppError('already_finalized');
+    if (!summaries.has(id)) await requireUnfinalized(id);
     if (damaged.has(id)) throw new AppError('damaged_record');
     const updated_at = new Date(clock.now()).toISOString();
     const draft = { id, survey_id, label, ...rest, updated_at };
@@ -67,7 +71,7 @@ export async function openDrafts(context, isFinalized) {
     remove: (id) =>
       inOrder(async () => {
         // From Finalize on, the media under this id is the submission's.
-        if (await isFinalized(id)) throw new AppError('already_finalized');
+        await requireUnfinalized(id);
         await texts.remove(id);
         unlist(id);
         await media.removeAll(id);

@@ -1,5 +1,5 @@
 import { hashContent, recordContent } from '../functions/contract/submissionRecord.js';
-import { locationIn, mediaIn } from '../functions/engine/index.js';
+import { baselineIn, locationIn, mediaIn } from '../functions/engine/index.js';
 import { LIMITS } from '../functions/engine/limits.js';
 import { AppError } from '../utils/AppError.js';
 
@@ -11,14 +11,17 @@ export function submissionRecord({ org_id, owner_id, is_monitoring, definition, 
   // A follow-up copies the baseline in, but those files belong to the visit that made them.
   const copied = new Set(mediaIn(definition, draft.baseline ?? {}).map(({ id }) => id));
   const point = locationIn(definition, answers);
+  const entity_id = draft.entity_id ?? (is_monitoring ? draft.id : null);
+  // Until the server has it, an entity is listed under its first visit's label.
+  const entityLabel = entity_id === draft.id && baselineIn(definition, answers).label;
   const record = {
     id: draft.id,
     survey_id: draft.survey_id,
-    label: shorten(draft.label ?? ''),
+    label: shorten(entityLabel || draft.label || ''),
     org_id,
     owner_id,
     version: draft.version,
-    entity_id: draft.entity_id ?? (is_monitoring ? draft.id : null),
+    entity_id,
     location: point && { lat: point.lat, lon: point.lon, accuracy_m: point.accuracy_m ?? null },
     started_at: draft.started_at,
     finalized_at: draft.finalized_at,

@@ -24,7 +24,7 @@ export async function openQueue({ records, folder, onChange }) {
   return {
     list: () => [...entries.values()].sort((a, b) => a.sequence - b.sequence),
     has: (id) => entries.has(id),
-    add: (summary) => put({ ...summary, ...UNTRIED }),
+    add: (summary) => put({ ...summary, ...UNTRIED, files_sent: 0 }),
 
     async update(id, getChanges) {
       const entry = entries.get(id);

@@ -9,19 +9,25 @@ const REINDEX_AFTER = 50;
 
 const newestFirst = (a, b) => b.sequence - a.sequence;
 
-/** The server's receipts, a file each: a submission's summary with its `hash` and `synced_at`. */
-export function receiptFiles({ files, folder, onError }) {
+/**
+ * The server's receipts, a file each: a submission's summary with its `hash` and `synced_at`.
+ * A damaged one counts as none, and `onLost(id)` is called to have it fetched again.
+ */
+export function receiptFiles({ files, folder, onError }, onLost) {
   const pathOf = (id) => `${folder}/receipts/${id}`;
   const indexPath = `${folder}/receipt-index`;
   const ids = () => files.list(`${folder}/receipts`);
   const known = new Map();
   let loading;
 
-  // Without its receipt a submission is sent again, which brings a new one.
   async function read(id) {
     const text = await files.readText(pathOf(id));
     const receipt = parseOrNull(format, text);
-    if (text !== null && !receipt) await files.remove(pathOf(id));
+    if (text !== null && !receipt) {
+      known.delete(id);
+      await files.remove(pathOf(id));
+      await onLost(id);
+    }
     return receipt;
   }
 
@@ -45,10 +51,8 @@ export function receiptFiles({ files, folder, onError }) {
       known.set(receipt.id, receipt);
     },
 
-    async list() {
-      loading = loading?.catch(loadAll) ?? loadAll();
-      await loading;
-      return [...known.values()].sort(newestFirst);
-    },
+    /** Reads them all, once. From then on `list` is complete. */
+    load: () => (loading = loading?.catch(loadAll) ?? loadAll()),
+    list: () => [...known.values()].sort(newestFirst),
   };
 }

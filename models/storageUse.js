@@ -24,7 +24,7 @@ export async function storageUse({ files, folder, media, forms, drafts, queue, d
 
 /** Removes the files of the submissions whose receipt can be read, and no others. */
 export async function clearSyncedMedia({ submissions, media }) {
-  for (const { id, files } of await submissions.synced()) {
+  for (const { id, files } of await submissions.list()) {
     if (files > 0 && (await submissions.receipt(id))) await media.removeAll(id);
   }
 }

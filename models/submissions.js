@@ -23,7 +23,7 @@ const syncedItem = (receipt) => ({ ...receipt, status: 'synced' });
 /** Finalized interviews. Each is a file that is written once and is the truth about it. */
 export function submissionFiles(context, { drafts, queue, ledger, has }) {
   const { files, folder, media, damaged, onError } = context;
-  const receipts = receiptFiles(context);
+  const receipts = receiptFiles(context, requeue);
   const inOrder = pLimit(1);
   const pathOf = (id) => submissionPath(folder, id);
   let lastSequence = 0;
@@ -43,6 +43,11 @@ export function submissionFiles(context, { drafts, queue, ledger, has }) {
     lastSequence = Math.max(lastSequence, record.sequence);
     if (queue.has(record.id) || (await receipts.read(record.id))) return;
     await queue.add(summaryOf(record)).catch(onError);
+  }
+
+  async function requeue(id) {
+    const record = await read(id).catch(skipUnreadable);
+    if (record) await enqueue(record);
   }
 
   async function dropUnusedMedia(record) {
@@ -74,15 +79,12 @@ export function submissionFiles(context, { drafts, queue, ledger, has }) {
     has,
     read,
     unsent: () => queue.list().map(unsentItem),
-    synced: async () => (await receipts.list()).filter(({ id }) => !queue.has(id)).map(syncedItem),
 
     /** Every submission's summary and `status`: the unsent in their order, then the newest synced. */
     async list() {
-      // The queue is read first, so that one whose receipt arrives meanwhile is not missed.
-      const unsent = queue.list().map(unsentItem);
-      const listed = new Set(unsent.map(({ id }) => id));
-      const synced = (await receipts.list()).filter(({ id }) => !listed.has(id));
-      return [...unsent, ...synced.map(syncedItem)];
+      await receipts.load();
+      const synced = receipts.list().filter(({ id }) => !queue.has(id));
+      return [...queue.list().map(unsentItem), ...synced.map(syncedItem)];
     },
 
     receipt: receipts.read,
@@ -119,8 +121,7 @@ export function submissionFiles(context, { drafts, queue, ledger, has }) {
           if (queue.has(id)) {
             if (receipted.has(id) && (await receipts.read(id))) await queue.remove(id);
           } else if (!receipted.has(id)) {
-            const record = await read(id).catch(skipUnreadable);
-            if (record) await enqueue(record);
+            await requeue(id);
           }
         }
       }),

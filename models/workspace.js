@@ -1,6 +1,7 @@
 import { v4 as uuid } from 'uuid';
 import { damagedRecords } from './damaged';
 import { openDrafts } from './drafts';
+import { entityFiles } from './entities';
 import { formFiles, openCatalog } from './forms';
 import { explainFullDisk } from './fullDisk';
 import { openLedger } from './ledger';
@@ -25,8 +26,8 @@ async function readInstallId({ files, onError }) {
 
 /**
  * All that one user keeps on this device for one org. `onChange(topic)` tells of a change to
- * 'forms', 'drafts', 'queue', 'damaged' or 'lastSync', and `onError` of a failed write that lost
- * nothing and will be made again.
+ * 'forms', 'drafts', 'queue', 'entities', 'damaged' or 'lastSync', and `onError` of a failed write
+ * that lost nothing and will be made again.
  */
 export async function openWorkspace({ storage, clock, userId, orgId, onChange, onError }) {
   const { files, records } = explainFullDisk(storage);
@@ -45,8 +46,9 @@ export async function openWorkspace({ storage, clock, userId, orgId, onChange, o
   ]);
   const submissions = submissionFiles(context, { drafts, queue, ledger, has });
   const forms = formFiles(context, { drafts, queue, ledger, catalog });
+  const entities = entityFiles(context, { submissions, forms, ledger });
   await submissions.resumeFinalizing();
 
-  const parts = { media, damaged, drafts, queue, ledger, submissions, forms };
+  const parts = { media, damaged, drafts, queue, ledger, submissions, forms, entities };
   return { userId, orgId, installId, files, folder, ...parts };
 }

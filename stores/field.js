@@ -13,6 +13,7 @@ export const NO_WORKSPACE = {
   outbox: [],
   unsent: 0,
   damaged: [],
+  entityChanges: 0,
   lastSync: null,
 };
 

@@ -15,6 +15,7 @@ const STATE_BY_TOPIC = {
   lastSync: ({ forms }) => ({ lastSync: forms.lastSync() }),
   drafts: ({ drafts }) => ({ drafts: drafts.list() }),
   damaged: ({ damaged }) => ({ damaged: damaged.list() }),
+  entities: () => ({ entityChanges: useField.getState().entityChanges + 1 }),
   queue({ submissions }) {
     const outbox = submissions.unsent();
     return { outbox, unsent: outbox.length };

@@ -1,6 +1,7 @@
 import { clock } from '../device/clock';
 import { mapbox } from '../map/mapbox';
 import { packDownloads } from '../map/packs/downloads';
+import { entitiesStep } from './entitiesStep';
 
 /**
  * What a survey needs on the device besides its form. Home names a step by `field.parts.<name>`.
@@ -17,4 +18,4 @@ import { packDownloads } from '../map/packs/downloads';
  *
  * Home loads this file, so a step imports anything large on demand.
  */
-export const DOWNLOAD_STEPS = [packDownloads({ mapbox, clock })];
+export const DOWNLOAD_STEPS = [entitiesStep, packDownloads({ mapbox, clock })];

@@ -2,7 +2,7 @@ import { mediaKey } from '../functions/contract/media.js';
 import { isUnreadable } from '../models/damaged';
 import { AppError } from '../utils/AppError';
 import { afterFailure, stopsEverything, timeUntilDue } from './retries';
-import { recordSender } from './sendRecords';
+import { recordSender, sizeOf } from './sendRecords';
 
 /**
  * Gives a pass that sends what is due, oldest first, and says how long until more is.
@@ -15,12 +15,11 @@ export function outboxPass({ workspace, server, clock, isStopped, onProgress }) 
 
   // A full disk must not keep the other records from reaching the server.
   const keepGoing = (error) => (storageError ??= error);
+  const update = (id, getChanges) => queue.update(id, getChanges).catch(keepGoing);
 
   async function fail(id, error, file) {
     if (stopsEverything(error) || isStopped()) throw error;
-    await queue
-      .update(id, (entry) => afterFailure(entry, error, clock.now(), file))
-      .catch(keepGoing);
+    await update(id, (entry) => afterFailure(entry, error, clock.now(), file));
   }
 
   async function load({ id }) {
@@ -34,33 +33,37 @@ export function outboxPass({ workspace, server, clock, isStopped, onProgress }) 
     }
   }
 
-  async function sendMedia({ id, survey_id, media: files }) {
-    let sent = 0;
-    for (const [index, { mime, sha256, bytes, question_key, ...file }] of files.entries()) {
-      if (isStopped()) return false;
-      const key = mediaKey(id, file.id);
-      const report = (held) => onProgress({ [id]: sent + held });
+  async function sendFile(record, index) {
+    const { id, mime, sha256 } = record.media[index];
+    const key = mediaKey(record.id, id);
+    const before = sizeOf(record.media.slice(0, index));
+    const report = (held) => onProgress({ [record.id]: before + held });
+    const local = await media.open(key);
+    // A file that is gone may be on the server already, which will say so either way.
+    if (!local) return;
+    const upload = { survey_id: record.survey_id, kind: 'answer', onProgress: report };
+    await server.media.put(key, { ...local, mime, sha256 }, upload);
+  }
+
+  // Each file that arrives is noted, so that a link which drops every few requests still gets on.
+  async function sendMedia(record, { files_sent }) {
+    for (let index = files_sent; index < record.media.length && !isStopped(); index += 1) {
       try {
-        const local = await media.open(key);
-        // A file that is gone may be on the server already, which will say so either way.
-        if (local) {
-          const upload = { survey_id, kind: 'answer', onProgress: report };
-          await server.media.put(key, { ...local, mime, sha256 }, upload);
-        }
+        await sendFile(record, index);
       } catch (error) {
         onProgress({});
-        await fail(id, error, { question_key, number: index + 1 });
+        const { question_key } = record.media[index];
+        await fail(record.id, error, { question_key, number: index + 1 });
         return false;
       }
-      sent += bytes;
+      if (!isStopped()) await update(record.id, () => ({ files_sent: index + 1 }));
     }
     return true;
   }
 
   async function sendBatch(records) {
     if (!records.length || isStopped()) return;
-    const mediaBytes = (record) => record.media.reduce((sum, { bytes }) => sum + bytes, 0);
-    onProgress(Object.fromEntries(records.map((record) => [record.id, mediaBytes(record)])));
+    onProgress(Object.fromEntries(records.map((record) => [record.id, sizeOf(record.media)])));
     const outcomes = await sender.send(records);
     const accepted = outcomes.filter(({ receipt }) => receipt);
     await Promise.all(
@@ -81,7 +84,7 @@ export function outboxPass({ workspace, server, clock, isStopped, onProgress }) 
       // Records that are ready do not wait for a later one's media.
       if (record.media.length || sender.isTooLarge([...batch, record]))
         await sendBatch(batch.splice(0));
-      if (await sendMedia(record)) batch.push(record);
+      if (await sendMedia(record, entry)) batch.push(record);
     }
     await sendBatch(batch);
   }

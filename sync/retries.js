@@ -23,6 +23,7 @@ export function afterFailure({ attempts }, error, now, file = null) {
   const { code, params, message } = error;
   const delay = error.name === 'Refusal' ? undefined : AFTER_SERVER_FAILURE[attempts];
   return {
+    ...(code === 'media_incomplete' && { files_sent: 0 }),
     attempts: attempts + 1,
     error: { code, params, message, file },
     next_try_at: delay ? new Date(now + delay).toISOString() : null,

@@ -6,7 +6,7 @@ const REPLY_MS = 60_000;
 // A call tells nothing of its body on the way up, so that gets the time it would take at 8 kbit/s.
 const SLOWEST_BYTES_PER_MS = 1;
 
-const sizeOf = (records) => records.reduce((sum, { bytes }) => sum + bytes, 0);
+export const sizeOf = (items) => items.reduce((sum, { bytes }) => sum + bytes, 0);
 
 /** Only a reply that names the record's id and hash is a receipt. A captive portal's is not. */
 function outcomeOf(record, results) {

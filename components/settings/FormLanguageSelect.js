@@ -1,7 +1,7 @@
 import { reportError } from '../../stores/feedback';
 import { useField } from '../../stores/field';
 import { changeSettings, useSettings, useTranslator } from '../../stores/settings';
-import { findLanguage } from '../../utils/languageTable';
+import { languageName } from '../../utils/languages';
 import Select from '../Select';
 
 /** Offers the languages of the forms on this device. */
@@ -19,7 +19,7 @@ export default function FormLanguageSelect() {
         { value: null, label: t('settings.sameAsInterface') },
         ...[...codes].map((code) => ({
           value: code,
-          label: findLanguage(code)?.nativeName ?? code,
+          label: languageName(code),
         })),
       ]}
       onChange={(form_lang) => changeSettings({ form_lang }).catch(reportError)}

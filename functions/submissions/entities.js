@@ -2,15 +2,16 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { unpackDefinition } from '../contract/packedDefinition.js';
 import { docRef, serverTime } from '../core/database.js';
 import { baselineIn, mediaIn } from '../engine/index.js';
-import { groupsOf } from './groupsOf.js';
+import { groupsOf, increments } from './groups.js';
 
 const FORMAT = 1;
 
 function readVisits(writes) {
   return groupsOf(writes, ({ facts }) => facts.version).flatMap(([version, group]) => {
     const definition = unpackDefinition(version.definition);
-    return group.map(({ document, facts }) => ({
-      ...baselineIn(definition, JSON.parse(document.answers)),
+    return group.map(({ record, document, facts }) => ({
+      baseline: baselineIn(definition, JSON.parse(document.answers)).baseline,
+      record,
       definition,
       document,
       snapshot: facts.entitySnapshot,
@@ -32,7 +33,7 @@ const visitTime = ({ document }) =>
 /** The first visit's answers are the baseline. Another visit adds only those that it lacks. */
 function mergeBaselines(stored, visits, first) {
   const merged = visits.reduce((known, { baseline }) => ({ ...baseline, ...known }), stored);
-  return { ...stored, ...merged, ...first?.baseline };
+  return { ...merged, ...first?.baseline };
 }
 
 function mergeIntoEntity(batch, snapshot, visits) {
@@ -50,27 +51,23 @@ function mergeIntoEntity(batch, snapshot, visits) {
   const counted = {
     ...{ format: FORMAT, org_id, survey_id, id },
     visit_count: FieldValue.increment(visits.length),
+    ledgers: increments(visits, 'ledger_id'),
     last_visit_at: new Date(Math.max(...times)).toISOString(),
     updated_at: serverTime(),
   };
-  if (!first && text === knownText) {
-    batch.set(snapshot.ref, counted, { merge: true });
-    return;
+  if (first || text !== knownText) {
+    const { label, lat, lon } = first?.document ?? {};
+    const fields = {
+      ...(first || stored?.baseline
+        ? { baseline: text, early_answers: null }
+        : { early_answers: text }),
+      ...(first && { label, lat, lon }),
+    };
+    // The new text builds on what was read, so the commit must fail if that has changed.
+    if (stored) batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+    else batch.create(snapshot.ref, fields);
   }
-
-  const isListed = first || stored?.baseline;
-  const fields = {
-    ...counted,
-    ...(isListed ? { baseline: text, early_answers: null } : { early_answers: text }),
-    ...(first && {
-      label: first.label || first.document.label,
-      lat: first.document.lat,
-      lon: first.document.lon,
-    }),
-  };
-  // The new text builds on what was read, so the commit must fail if that has changed.
-  if (stored) batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
-  else batch.create(snapshot.ref, fields);
+  batch.set(snapshot.ref, counted, { merge: true });
 }
 
 /** Adds new submissions to their entities. A baseline and its visits may come in either order. */

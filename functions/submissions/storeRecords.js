@@ -3,7 +3,8 @@ import { readFacts } from './facts.js';
 import { parseRecord } from './parseRecord.js';
 import { commitWrites, isConflict } from './writes.js';
 
-const TRIES = 5;
+// Each conflict means that another call got through, so this many may race for one entity.
+const TRIES = 25;
 
 function failure(id, error) {
   if (error instanceof Refusal) return { id, refusal: error.toJSON() };

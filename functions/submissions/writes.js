@@ -3,7 +3,7 @@ import { CLOCK_TOLERANCE_MS } from '../contract/clock.js';
 import { countDocId } from '../contract/ids.js';
 import { db, docRef, serverTime } from '../core/database.js';
 import { mergeVisits } from './entities.js';
-import { groupsOf } from './groupsOf.js';
+import { groupsOf, increments } from './groups.js';
 
 const FORMAT = 1;
 
@@ -45,14 +45,6 @@ const WRITES = {
     );
   },
 };
-
-const increments = (writes, field) =>
-  Object.fromEntries(
-    groupsOf(writes, ({ record }) => record[field]).map(([key, group]) => [
-      key,
-      FieldValue.increment(group.length),
-    ]),
-  );
 
 // A count for each member, so that the devices on one survey never wait for each other.
 function addCounts(batch, created) {

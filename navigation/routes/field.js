@@ -20,6 +20,13 @@ export default [
     access: ROLES,
   },
   {
+    name: 'LocalSubmission',
+    path: 'outbox/:submissionId',
+    title: 'outbox.kinds.submission',
+    component: lazy(() => import('../../screens/field/LocalSubmission')),
+    access: ROLES,
+  },
+  {
     name: 'Settings',
     path: 'settings',
     title: 'menu.settings',

@@ -2,6 +2,7 @@ import SignOutButton from '../../components/account/SignOutButton';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import FieldFrame from '../../components/field/FieldFrame';
+import MapPacksSection from '../../components/map/MapPacksSection';
 import Screen from '../../components/Screen';
 import FormLanguageSelect from '../../components/settings/FormLanguageSelect';
 import InterfaceLanguageSelect from '../../components/settings/InterfaceLanguageSelect';
@@ -25,6 +26,7 @@ export default function Settings({ navigation }) {
 
       <FieldFrame>
         <StorageSection />
+        <MapPacksSection />
       </FieldFrame>
 
       <Card>
