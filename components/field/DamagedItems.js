@@ -5,6 +5,7 @@ import { useTranslator } from '../../stores/settings';
 import Badge from '../Badge';
 import Button from '../Button';
 import Card from '../Card';
+import BackupButton from '../recovery/BackupButton';
 import Text from '../Text';
 import RecordName from './RecordName';
 
@@ -26,6 +27,7 @@ function DamagedItem({ item }) {
       </View>
       <Badge tone="danger" icon="warning" text={t('outbox.status.damaged')} />
       <Text>{t(isJustNewer ? 'errors.newer_format' : 'outbox.damagedBody')}</Text>
+      <BackupButton id={item.id} />
       {!isJustNewer && <Button variant="danger" title={t('common.delete')} onPress={discard} />}
     </Card>
   );

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslator } from '../../stores/settings';
 import Card from '../Card';
+import BackupButton from '../recovery/BackupButton';
 import CardButton from './CardButton';
 import RecordName from './RecordName';
 import SubmissionStatus from './SubmissionStatus';
@@ -17,6 +18,7 @@ export default function OutboxItem({ item }) {
         />
       </CardButton>
       <SubmissionStatus item={item} />
+      {item.status === 'failed' && <BackupButton id={item.id} />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { callable } from '../core/callable.js';
+import { recover } from './recover.js';
 import { submit } from './submit.js';
 
-export const submissions = callable({ submit }, { memory: '512MiB' });
+export const submissions = callable({ submit, recover }, { memory: '512MiB' });

@@ -6,6 +6,7 @@ import SubmissionStatus from '../../components/field/SubmissionStatus';
 import AnswerSheet from '../../components/fill/AnswerSheet';
 import Loaded from '../../components/Loaded';
 import MediaScope from '../../components/media/MediaScope';
+import BackupButton from '../../components/recovery/BackupButton';
 import Screen from '../../components/Screen';
 import { useField } from '../../stores/field';
 import { useSettings, useTranslator } from '../../stores/settings';
@@ -23,6 +24,7 @@ function Summary({ record }) {
         />
       </View>
       {item && <SubmissionStatus item={item} />}
+      {item && item.status !== 'synced' && <BackupButton id={item.id} />}
     </Card>
   );
 }

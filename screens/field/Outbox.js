@@ -7,6 +7,7 @@ import OutboxItem from '../../components/field/OutboxItem';
 import PullToSync from '../../components/field/PullToSync';
 import SyncCard from '../../components/field/SyncCard';
 import Loaded from '../../components/Loaded';
+import BackupButton from '../../components/recovery/BackupButton';
 import { syncNow, useField } from '../../stores/field';
 import { useTranslator } from '../../stores/settings';
 import { useSubmissions } from '../../stores/useSubmissions';
@@ -17,6 +18,7 @@ function Items() {
   const { t } = useTranslator();
   const submissions = useSubmissions();
   const count = useField(({ outbox }) => outbox.filter(({ error }) => error).length);
+  const hasUnsent = useField(({ unsent, damaged }) => unsent + damaged.length > 0);
   return (
     <CardList
       data={submissions.data}
@@ -28,6 +30,7 @@ function Items() {
           {count > 1 && (
             <Button icon="refresh" title={t('outbox.retryAll', { count })} onPress={syncNow} />
           )}
+          {hasUnsent && <BackupButton />}
           <DamagedItems />
         </>
       }
