@@ -1,0 +1,1 @@
+export const exclusively = (name, task) => navigator.locks.request(name, task);
