@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { v4 as uuid } from 'uuid';
 import { useTranslator } from '../../stores/settings';
 import { createSurvey } from '../../stores/surveys';
-import TitleDialog from './TitleDialog';
+import NameDialog from './NameDialog';
 
 export default function NewSurveyDialog({ onClose }) {
   const { t } = useTranslator();
@@ -16,8 +16,9 @@ export default function NewSurveyDialog({ onClose }) {
   }
 
   return (
-    <TitleDialog
+    <NameDialog
       heading={t('surveys.new')}
+      label={t('surveys.title')}
       action={t('surveys.create')}
       onSubmit={create}
       onClose={onClose}

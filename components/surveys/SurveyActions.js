@@ -6,7 +6,7 @@ import { useTranslator } from '../../stores/settings';
 import { changeSurvey, renameSurvey } from '../../stores/surveys';
 import Dialog from '../Dialog';
 import OptionRow from './OptionRow';
-import TitleDialog from './TitleDialog';
+import NameDialog from './NameDialog';
 
 const ICONS = {
   rename: 'pencil-outline',
@@ -40,8 +40,9 @@ export default function SurveyActions({ survey, onClose }) {
 
   if (isRenaming) {
     return (
-      <TitleDialog
+      <NameDialog
         heading={words('rename', 'name')}
+        label={t('surveys.title')}
         action={t('common.save')}
         initial={survey.title}
         onSubmit={(title) => renameSurvey(survey.id, title)}

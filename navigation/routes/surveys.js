@@ -1,5 +1,5 @@
 import { lazy } from 'react';
-import { STAFF } from '../../functions/contract/roles.js';
+import { AUTHORS, STAFF } from '../../functions/contract/roles.js';
 
 export default [
   {
@@ -7,6 +7,22 @@ export default [
     path: 'surveys',
     title: 'menu.surveys',
     component: lazy(() => import('../../screens/dashboard/Surveys')),
+    access: STAFF,
+    dashboard: true,
+  },
+  {
+    name: 'FormBuilder',
+    path: 'surveys/:surveyId/form',
+    title: 'surveyTabs.form',
+    component: lazy(() => import('../../screens/dashboard/FormBuilder')),
+    access: AUTHORS,
+    dashboard: true,
+  },
+  {
+    name: 'Versions',
+    path: 'surveys/:surveyId/versions',
+    title: 'surveyTabs.versions',
+    component: lazy(() => import('../../screens/dashboard/Versions')),
     access: STAFF,
     dashboard: true,
   },

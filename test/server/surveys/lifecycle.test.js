@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { submitAnswers } from '../../../demo/submissions.js';
 import * as queries from '../../../functions/contract/queries/surveys.js';
 import { auditLogOf } from '../../../functions/contract/queries/team.js';
 import { ADMINS, AUTHORS, STAFF } from '../../../functions/contract/roles.js';
@@ -6,7 +7,6 @@ import { readDoc, readDocs } from '../../../functions/core/database.js';
 import { expectOnlyRoles, outsidersOf } from '../../support/callers.js';
 import { isIndexed } from '../../support/indexes.js';
 import { newOrg } from '../../support/org.js';
-import { submitAnswers } from '../../support/submissions.js';
 
 const definition = { languages: ['en'], children: [{ type: 'text', key: 'name' }] };
 
