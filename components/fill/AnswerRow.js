@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { QUESTION_TYPES } from '../../questions/registry';
 import { useTranslator } from '../../stores/settings';
 import { shared, space } from '../../theme';
+import { plainText } from '../../utils/markdown';
 import Card from '../Card';
 import Text from '../Text';
 import RichText from './RichText';
@@ -20,7 +21,11 @@ export default function AnswerRow({ heading, label, action, ...answer }) {
           {heading}
         </Text>
       ) : null}
-      <Card style={[styles.row, heading === '' && styles.apart]}>
+      <Card
+        role="article"
+        aria-label={plainText(label)}
+        style={[styles.row, heading === '' && styles.apart]}
+      >
         <View style={[shared.fill, styles.answer]}>
           <RichText variant="small" color="muted" parts={label} />
           {answer.value === null ? (
