@@ -16,14 +16,14 @@ export function watchResponsePoints({ watchDocs, call }, selection, onPoints, on
   const keep = (points) => points.forEach((point) => known.set(point.id, point));
   const announce = () => fetching || stopped || onPoints([...known.values()]);
 
-  async function fetchSince(since) {
+  async function fetchPages(range) {
     fetching += 1;
-    let after;
-    do {
-      const page = await call('surveys.responsePoints', { ...selection, since, after });
-      keep(page.points);
-      after = page.next;
-    } while (after && !stopped);
+    let input = range;
+    while (input && !stopped) {
+      const { points, next } = await call('surveys.responsePoints', input);
+      keep(points);
+      input = next && { ...range, after: next };
+    }
     fetching -= 1;
     announce();
   }
@@ -32,10 +32,8 @@ export function watchResponsePoints({ watchDocs, call }, selection, onPoints, on
     const newest = docs.map(responsePoint);
     const hasGap =
       newest.length === NEWEST_WATCHED && !lastSeen.some(({ id }) => id === newest.at(-1).id);
-    if (hasGap)
-      fetchSince(lastSeen.length ? Math.floor(lastSeen.at(-1).time) : selection.since).catch(
-        onError,
-      );
+    const unseen = lastSeen.length ? { since: lastSeen.at(-1).time } : {};
+    if (hasGap) fetchPages({ ...selection, ...unseen }).catch(onError);
     lastSeen = newest;
     keep(newest);
     announce();

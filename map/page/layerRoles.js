@@ -1,7 +1,7 @@
 // What the layers of the OpenMapTiles, Protomaps, Shortbread and Mapbox Streets schemas hold.
 const NAMES_BY_ROLE = {
   ground: 'earth',
-  landUse: 'land landcover landuse landuse_overlay natural park',
+  landUse: 'land landcover landuse landuse_overlay natural',
   water: 'ocean water water_lines water_polygons waterway',
   buildings: 'building buildings',
   roads: 'road roads streets transportation',
@@ -11,7 +11,7 @@ const NAMES_BY_ROLE = {
   places: 'place place_label place_labels places',
   unused: `addresses aerialways aerodrome_label aeroway airport_label boundary_labels bridges
     dam_lines dam_polygons ferries housenum_label housenumber motorway_junction mountain_peak
-    natural_label physical_line physical_point pier_lines pier_polygons public_transport sites
+    natural_label park physical_line physical_point pier_lines pier_polygons public_transport sites
     street_labels_points street_polygons streets_polygons_labels structure transit
     transit_stop_label water_lines_labels water_name water_polygons_labels`,
 };

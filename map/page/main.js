@@ -116,6 +116,8 @@ mapboxgl.workerCount = 1;
 listenToHost({
   start(settings) {
     try {
+      // Otherwise each change of basemaps would end the worker and start another.
+      mapboxgl.prewarm();
       const map = createMap(settings);
       map.on('webglcontextlost', () => tellHost('lost'));
       run(map, settings);
