@@ -37,7 +37,7 @@ export default function FieldMap({ surveyId, entityId }) {
   const navigation = useNavigation();
   const active = useIsFocused();
   const location = useLocation({ active });
-  const { points, error } = useFieldPoints({ surveyId, active });
+  const { points, error, retry } = useFieldPoints({ surveyId, active });
   const forms = useField((state) => state.forms);
   const area = useForm(surveyId)?.region?.area?.bounds;
   const [following, setFollowing] = useState(false);
@@ -70,7 +70,7 @@ export default function FieldMap({ surveyId, entityId }) {
   return (
     <>
       {!entity && <SurveyFilter surveyId={surveyId} onChange={filter} />}
-      <ErrorNotice error={error} />
+      <ErrorNotice error={error} onRetry={retry} />
       {following && <LocationProblem {...location} />}
       <PointsMap
         points={points}
