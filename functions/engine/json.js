@@ -11,7 +11,6 @@ export const own = (record, name) =>
 
 /** The size of the value as JSON in UTF-8. */
 export function jsonBytes(value) {
-  if (typeof value === 'number') return String(value).length;
   const json = JSON.stringify(value);
   return /[^ -~]/.test(json) ? new TextEncoder().encode(json).length : json.length;
 }

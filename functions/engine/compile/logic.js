@@ -94,7 +94,11 @@ function compileNode(build, node) {
 
 export function compileLogic(build) {
   const { form, definition } = build;
-  for (const node of form.nodes) compileNode(build, node);
+  form.nodes.forEach((node) => {
+    compileNode(build, node);
+    const { readOnly, calculation, isBaseline, parent } = node;
+    node.canLock = Boolean(readOnly || calculation || isBaseline || parent?.canLock);
+  });
 
   const name = createNode({ instance_name: definition.instance_name }, null, form.top);
   name.calculation = expressionIn(build, name, 'instance_name');

@@ -50,6 +50,8 @@ export const createNode = (question, parent, level) => ({
   initial: null,
   filter: null,
   count: null,
+  // False where nothing can make it read-only, which spares most answers that check.
+  canLock: false,
   // The filter depends on its own answer, so it can refuse that answer but not blank it.
   isFilterCircular: false,
   rank: 0,

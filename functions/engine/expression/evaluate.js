@@ -60,4 +60,7 @@ export function evaluate(tree, cell) {
   }
 }
 
-export const holds = (tree, cell) => toBoolean(evaluate(tree, cell));
+export function holds(tree, cell) {
+  const result = evaluate(tree, cell);
+  return typeof result === 'boolean' ? result : toBoolean(result);
+}

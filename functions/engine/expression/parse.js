@@ -23,11 +23,12 @@ function parseOperations(source, depth, lowest = 1) {
   source.operator = source.take(OPERATOR);
   while (source.operator !== null && PRECEDENCE[source.operator] >= lowest) {
     const first = source.operator;
-    const operators = [];
-    const args = [tree];
+    const tighter = PRECEDENCE[first] + 1;
+    const operators = [first];
+    const args = [tree, parseOperations(source, depth, tighter)];
     while (source.operator !== null && PRECEDENCE[source.operator] === PRECEDENCE[first]) {
       operators.push(source.operator);
-      args.push(parseOperations(source, depth, PRECEDENCE[first] + 1));
+      args.push(parseOperations(source, depth, tighter));
     }
     tree = { kind: first === 'or' || first === 'and' ? first : 'operation', operators, args };
   }
@@ -81,8 +82,7 @@ function parsePosition(source) {
 
 /** The tree of an expression, or a Flaw. Only a choice filter can name a column. */
 export function parse(text, isFilter) {
-  const source = new Scanner(text);
-  source.isFilter = isFilter;
+  const source = new Scanner(text, isFilter);
   try {
     const limit = LIMITS.expressionLength;
     if (text.length > limit) source.fail('expression_too_long', { limit }, limit);
@@ -103,9 +103,9 @@ export function parseExpression(text, field) {
 /** The problem in an expression's own text, or null. Its keys are checked by compileForm. */
 export const checkExpression = (text, field) => parseExpression(text, field).problem ?? null;
 
-/** The tree and everything in it. */
-export function partsOf(tree, parts = []) {
-  parts.push(tree);
-  if (tree.args) for (const arg of tree.args) partsOf(arg, parts);
+/** The tree and everything in it, each before its own arguments. */
+export function partsOf(tree) {
+  const parts = [tree].concat(tree.args ?? []);
+  for (let at = 1; at < parts.length; at++) if (parts[at].args) parts.push(...parts[at].args);
   return parts;
 }

@@ -5,7 +5,6 @@ const LETTERS =
   'A-Za-z_\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u167f\\u1681-\\u1fff\\u2c00-\\u2dff\\u3040-\\ud7ff';
 export const NAME = `[${LETTERS}][${LETTERS}0-9.-]*`;
 
-const SPACE = /\s+/y;
 const SHOWN_CHARACTERS = 20;
 
 // What people bring from other languages and from word processors.
@@ -26,15 +25,19 @@ const MISTAKES = [
 
 /** A position in the text of an expression, which never rests on white space. */
 export class Scanner {
-  constructor(text) {
+  constructor(text, isFilter) {
     this.text = text;
+    this.isFilter = isFilter;
+    // The operator that was read after the last operand.
+    this.operator = null;
     this.moveTo(0);
   }
 
   moveTo(position) {
-    SPACE.lastIndex = position;
-    this.position = SPACE.test(this.text) ? SPACE.lastIndex : position;
-    this.next = this.text.charAt(this.position);
+    this.position = position;
+    this.next = this.text.charAt(position);
+    while (this.next !== '' && this.next.trim() === '')
+      this.next = this.text.charAt(++this.position);
   }
 
   /** Passes and returns what a sticky pattern matches here, or returns null. */

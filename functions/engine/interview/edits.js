@@ -4,7 +4,7 @@ import { applyDefaults } from './defaults.js';
 import { addFlaw, appendInstance, canRemove, removeInstance, touch } from './instances.js';
 import { noteChosenTwins } from './offers.js';
 import { keep } from './scope.js';
-import { settle } from './settle.js';
+import { refresh, settle } from './settle.js';
 import { noteOverflow, setRaw } from './size.js';
 import { isReadOnly } from './validate.js';
 import { noteOverruled } from './value.js';
@@ -20,19 +20,17 @@ function release({ caught, agenda }) {
 function settleEdit({ node, scope }) {
   const { state } = scope;
   if (state.caught.length > 0) state.caught = [];
-  touch(scope);
-  state.agenda.add(node, scope);
+  if (scope.parent) touch(scope);
+  refresh(node, scope);
   settle(state);
 }
 
-// JSON would turn NaN into a blank when the draft is saved.
-const savable = (raw) => (typeof raw === 'number' && !Number.isFinite(raw) ? String(raw) : raw);
-
 export function answer(cell, raw, amends) {
   const { node, scope } = cell;
-  if (isReadOnly(cell)) return;
+  if (node.canLock && isReadOnly(cell)) return;
   const bytesBefore = scope.state.bytes;
-  setRaw(cell, savable(raw) ?? null);
+  // JSON would turn NaN into a blank when the draft is saved.
+  setRaw(cell, typeof raw === 'number' && !Number.isFinite(raw) ? String(raw) : (raw ?? null));
   if (node.calculation) noteOverruled(cell);
   if (node.filter && node.list.hasTwins) noteChosenTwins(cell, unlessFlawed(parseEntry(node, raw)));
   if (amends) release(scope.state);

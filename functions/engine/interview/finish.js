@@ -72,6 +72,6 @@ export function finalize(state) {
   const errors = errorsIn(state);
   if (errors.length > 0) return { errors };
   const answers = answersIn(state.root);
-  // The running total leaves out brackets and a shape's measures.
+  // The running total leaves out brackets and a shape's measures, and takes keys for ASCII.
   return jsonBytes(answers) > LIMITS.answerBytes ? { errors: [sizeError(state)] } : { answers };
 }

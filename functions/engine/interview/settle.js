@@ -6,7 +6,7 @@ import { showInstances } from './instances.js';
 import { withinSize } from './size.js';
 import { parsedAt } from './value.js';
 
-function refresh(node, scope) {
+export function refresh(node, scope) {
   const { slot, parent, relevant } = node;
   const cell = { node, scope };
   const isInside = parent === null || parent.inner ? scope.isShown : scope.shown[parent.slot];
@@ -38,6 +38,7 @@ function refreshWithin(node, scope, visit) {
 }
 
 function refreshDue(node, scopes) {
+  if (scopes.length === 1 && scopes[0].level === node.level) return refresh(node, scopes[0]);
   const visit = ++scopes[0].state.visits;
   for (let at = 0; at < scopes.length; at++) refreshWithin(node, scopes[at], visit);
 }

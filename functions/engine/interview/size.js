@@ -1,16 +1,20 @@
 // Keeps a running total of an interview's bytes, so that the limit is met at the moment of entry.
 import { Flaw } from '../Flaw.js';
-import { isMissing, isText, jsonBytes } from '../json.js';
+import { isText, jsonBytes } from '../json.js';
 import { LIMITS } from '../limits.js';
 import { keep, recall } from './scope.js';
 
-// A colon and a comma.
-const PUNCTUATION = 2;
+// Two quotation marks, a colon and a comma.
+const PUNCTUATION = 4;
 
 export const TOO_LARGE = new Flaw('answers_too_large', { limit: LIMITS.answerBytes / 1000 });
 
-const bytesOf = ({ key }, entry) =>
-  isMissing(entry) ? 0 : jsonBytes(key) + jsonBytes(entry) + PUNCTUATION;
+function bytesOf({ key }, entry) {
+  if (entry === undefined || entry === null || entry === '') return 0;
+  return (
+    key.length + PUNCTUATION + (typeof entry === 'number' ? `${entry}`.length : jsonBytes(entry))
+  );
+}
 
 export const isTooLarge = (state) => state.bytes > LIMITS.answerBytes || state.starved.length > 0;
 
@@ -26,8 +30,9 @@ export function setRaw({ node, scope }, raw) {
 }
 
 export function noteOverflow(cell, hasGrown) {
-  if (!isTooLarge(cell.scope.state)) keep(cell, 'overflow', undefined);
-  else if (hasGrown) keep(cell, 'overflow', true);
+  const isOver = isTooLarge(cell.scope.state);
+  if (isOver && hasGrown) keep(cell, 'overflow', true);
+  else if (!isOver && cell.scope.notes) keep(cell, 'overflow', undefined);
 }
 
 /** Counts a calculated value. Text that there is no room for stays blank until the next change. */

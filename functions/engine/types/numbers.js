@@ -1,9 +1,10 @@
 import { plainFigures } from '../digits.js';
 import { toNumber } from '../expression/convert.js';
 import { Flaw } from '../Flaw.js';
-import { isMissing, isText } from '../json.js';
+import { isMissing } from '../json.js';
 import { bounded } from './values.js';
 
+const DIGITS_ONLY = /^\d+$/;
 const NUMBER = /^[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)$/;
 const COULD_BE_THOUSANDS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
 const ARABIC_DECIMAL_MARK = '\u066b';
@@ -13,6 +14,7 @@ const TOO_LARGE = 1e15;
 const STEP_TOLERANCE = 1e-6;
 
 function readNumber(raw, isWhole) {
+  if (DIGITS_ONLY.test(raw)) return Number(raw);
   const text = plainFigures(raw).replace(ARABIC_DECIMAL_MARK, '.').replace(MINUS_SIGN, '-');
   if (!NUMBER.test(text)) return NaN;
   const withPoint = text.replace(',', '.');
@@ -27,12 +29,12 @@ const checkRange = bounded('below_min', 'above_max', Number);
 
 const numeric = (isWhole) => ({
   parse(raw) {
-    const number = isText(raw) ? readNumber(raw, isWhole) : raw;
-    if (number instanceof Flaw) return number;
-    if (typeof number === 'number' && Math.abs(number) >= TOO_LARGE)
-      return new Flaw('number_too_long');
-    if (isWhole ? Number.isInteger(number) : Number.isFinite(number)) return number + 0;
-    return new Flaw(isWhole ? 'not_whole' : 'not_a_number');
+    const number = typeof raw === 'string' ? readNumber(raw, isWhole) : raw;
+    if (typeof number === 'number') {
+      if (number >= TOO_LARGE || number <= -TOO_LARGE) return new Flaw('number_too_long');
+      if (isWhole ? number % 1 === 0 : !Number.isNaN(number)) return number + 0;
+    }
+    return number instanceof Flaw ? number : new Flaw(isWhole ? 'not_whole' : 'not_a_number');
   },
   fromResult: (operand) => (isWhole ? Math.trunc(toNumber(operand)) : toNumber(operand)),
   check: checkRange,

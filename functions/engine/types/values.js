@@ -1,15 +1,17 @@
 import { Flaw } from '../Flaw.js';
-import { isMissing, isText } from '../json.js';
+import { isMissing } from '../json.js';
 
 export const WRONG_KIND = new Flaw('wrong_kind');
 
 /** What was entered for a question or a column, as its value, null for a blank, or a Flaw. */
 export function parseEntry(asked, raw) {
-  if (raw === undefined || raw === null || (isText(raw) && raw.trim() === '')) return null;
+  if (raw === undefined || raw === null || (typeof raw === 'string' && raw.trim() === ''))
+    return null;
   return asked.type.parse(raw, asked);
 }
 
-export const unlessFlawed = (parsed) => (parsed instanceof Flaw ? null : parsed);
+export const unlessFlawed = (parsed) =>
+  typeof parsed === 'object' && parsed instanceof Flaw ? null : parsed;
 
 /** A result or a fixed default as the question's value. One that does not fit is a blank. */
 export function fitResult(asked, result) {
