@@ -1,0 +1,51 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { watchDroppedFiles } from '../device/droppedFiles';
+import { pickFiles } from '../device/pickFiles';
+import { saveFile } from '../device/saveFile';
+import { checkFileSize } from '../utils/spreadsheet/fileSize';
+import { importInBackground } from '../utils/xlsform/importInBackground';
+import { reportError } from './feedback';
+import { useAction } from './useAction';
+
+export const IMPORT_STEPS = ['reading', 'building', 'checking'];
+
+const isWorkbook = ({ name }) => !/\.csv$/i.test(name);
+
+export async function downloadTemplate() {
+  const { templateFile } = await import('../utils/xlsform/template');
+  await saveFile(templateFile());
+}
+
+/** Reads the files that the user picks or drops. Lists that come later join the last workbook. */
+export function useFormImport() {
+  const [files, setFiles] = useState([]);
+  const [step, setStep] = useState(IMPORT_STEPS[0]);
+  const [result, setResult] = useState(null);
+  const focused = useIsFocused();
+
+  const { run, busy, error } = useAction(async (chosen) => {
+    if (!chosen.length) return;
+    setResult(null);
+    setStep(IMPORT_STEPS[0]);
+    chosen.forEach(checkFileSize);
+    const added = await Promise.all(
+      chosen.map(async ({ name, size, read }) => ({ name, bytes: await read(0, size) })),
+    );
+    const kept = added.some(isWorkbook)
+      ? []
+      : files.filter(({ name }) => !added.some((file) => file.name === name));
+    const all = [...kept, ...added];
+    setFiles(all);
+    const imported = await importInBackground(all, setStep);
+    setResult({
+      ...imported,
+      title: imported.title ?? all.find(isWorkbook).name.replace(/\.\w+$/, ''),
+    });
+  });
+
+  useEffect(() => (focused ? watchDroppedFiles(run) : undefined), [focused, run]);
+
+  const pick = () => pickFiles({ multiple: true }).then(run, reportError);
+  return { fileNames: files.map(({ name }) => name), step, result, busy, error, pick };
+}
