@@ -57,16 +57,14 @@ export default function Viewfinder({ mode, facing, torch, onReady, onError, onSc
   useImperativeHandle(ref, () => ({
     takePhoto: () => photoOf(video.current),
 
-    record({ signal, onStart }) {
-      onStart();
-      return recordStream(video.current.srcObject, {
+    record: (control) =>
+      recordStream(video.current.srcObject, {
         formats: ['video/webm;codecs=vp8,opus', 'video/mp4'],
         audioBitsPerSecond: AUDIO_BITS_PER_SECOND,
         videoBitsPerSecond: VIDEO_BITS_PER_SECOND,
         seconds: LIMITS.videoSeconds,
-        signal,
-      });
-    },
+        ...control,
+      }),
   }));
 
   return (

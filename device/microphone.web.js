@@ -2,16 +2,14 @@ import { LIMITS } from '../functions/engine/limits.js';
 import { AUDIO_BITS_PER_SECOND } from './recordingQuality';
 import { closeStream, openStream, recordStream } from './streams.web';
 
-export async function recordAudio({ signal, onStart }) {
+export async function recordAudio(control) {
   const stream = await openStream({ audio: { channelCount: 1 } });
   try {
-    if (signal.aborted) return null;
-    onStart();
     return await recordStream(stream, {
       formats: ['audio/webm;codecs=opus', 'audio/mp4'],
       audioBitsPerSecond: AUDIO_BITS_PER_SECOND,
       seconds: LIMITS.audioSeconds,
-      signal,
+      ...control,
     });
   } finally {
     closeStream(stream);

@@ -1,8 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as uuid } from 'uuid';
-
-// Any other type gives a file its own second half as an ending.
-const EXTENSIONS = { 'audio/mp4': 'm4a', 'audio/mpeg': 'mp3', 'video/quicktime': 'mov' };
+import { extensionOf } from '../utils/extensionOf';
 
 let folder;
 
@@ -13,7 +11,7 @@ function newFile(mime) {
     if (folder.exists) folder.delete();
   }
   folder.create({ intermediates: true, idempotent: true });
-  return new File(folder, `${uuid()}.${EXTENSIONS[mime] ?? mime.split('/')[1]}`);
+  return new File(folder, `${uuid()}.${extensionOf(mime)}`);
 }
 
 /** Files that are needed only while they are shown or worked on, by uri. */

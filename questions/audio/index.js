@@ -16,7 +16,7 @@ const Value = ({ value }) => <StoredFile media={value} type="audio" Viewer={Audi
 function Answer(props) {
   const { t } = useTranslator();
   const capture = useCapture(props);
-  const { isRecording, startedAt, start, stop } = useRecording(capture.keep);
+  const { isStarting, isRecording, startedAt, start, stop } = useRecording(capture.keep);
   return isRecording ? (
     <View style={shared.stack}>
       <RecordingClock startedAt={startedAt} limit={LIMITS.audioSeconds} />
@@ -26,7 +26,7 @@ function Answer(props) {
     <CaptureField
       mode="audio"
       icon="mic"
-      capture={capture}
+      capture={{ ...capture, busy: capture.busy || isStarting }}
       Value={Value}
       onStart={() => start(recordAudio)}
       {...props}

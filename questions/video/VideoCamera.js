@@ -9,17 +9,22 @@ import { useTranslator } from '../../stores/settings';
 export default function VideoCamera({ title, busy, onCapture, onClose }) {
   const { t } = useTranslator();
   const camera = useRef(null);
-  const { isRecording, startedAt, start, stop } = useRecording(onCapture);
+  const { isStarting, isRecording, startedAt, start, stop } = useRecording(onCapture);
   const record = () => start(camera.current.record);
   const shutter = isRecording
     ? { label: t('capture.stop'), icon: 'stop', onPress: stop }
-    : { label: t('capture.startRecording'), icon: 'videocam', busy, onPress: record };
+    : {
+        label: t('capture.startRecording'),
+        icon: 'videocam',
+        busy: busy || isStarting,
+        onPress: record,
+      };
   return (
     <CameraScreen
       ref={camera}
       title={title}
       mode="video"
-      locked={isRecording || busy}
+      locked={isRecording || shutter.busy}
       shutter={shutter}
       onClose={isRecording ? stop : onClose}
     >

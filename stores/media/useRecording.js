@@ -6,7 +6,6 @@ import { useIsMounted } from './useIsMounted';
 let stopLatest;
 
 function run(record, onStart, onEnd) {
-  stopLatest?.();
   const stopper = new AbortController();
   const recording = record({ signal: stopper.signal, onStart });
   function stop() {
@@ -25,7 +24,7 @@ function run(record, onStart, onEnd) {
  * view or when the app leaves the screen, the promise of its file goes to `keep`.
  */
 export function useRecording(keep) {
-  const [startedAt, setStartedAt] = useState(null);
+  const [{ isStarting, startedAt }, setState] = useState({});
   const isMounted = useIsMounted();
   const stop = useRef(null);
 
@@ -42,15 +41,23 @@ export function useRecording(keep) {
 
   function start(record) {
     if (!isMounted()) return;
+    stopLatest?.();
+    setState({ isStarting: true });
     stop.current = run(
       record,
-      () => setStartedAt(performance.now()),
+      () => setState({ startedAt: performance.now() }),
       (recording) => {
-        setStartedAt(null);
+        setState({});
         keep(recording);
       },
     );
   }
 
-  return { isRecording: startedAt !== null, startedAt, start, stop: () => stop.current?.() };
+  return {
+    isStarting,
+    isRecording: startedAt !== undefined,
+    startedAt,
+    start,
+    stop: () => stop.current?.(),
+  };
 }
