@@ -5,28 +5,31 @@ import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ConfirmHost from './components/ConfirmHost';
 import CrashBoundary from './components/CrashBoundary';
+import InterfaceDirection from './components/languages/InterfaceDirection';
 import Loading from './components/Loading';
 import ToastHost from './components/ToastHost';
 import Navigator from './navigation/Navigator';
 import { watchConnection } from './stores/connection';
 import { watchFieldWork } from './stores/fieldWork';
+import { watchOrgLanguages, restoreOrgLanguages } from './stores/orgLanguages';
 import { restoreSession, watchSignIn } from './stores/session';
 import { restoreSettings } from './stores/settings';
 import { useLoad } from './stores/useLoad';
 import { fontFiles } from './theme';
 
-const restore = () => Promise.all([restoreSettings(), restoreSession()]);
+const restore = () => Promise.all([restoreSettings(), restoreSession()]).then(restoreOrgLanguages);
 
 function Started() {
   useEffect(() => watchConnection(), []);
   useEffect(() => watchSignIn(), []);
   useEffect(() => watchFieldWork(), []);
+  useEffect(() => watchOrgLanguages(), []);
   return (
-    <>
+    <InterfaceDirection>
       <Navigator />
       <ConfirmHost />
       <ToastHost />
-    </>
+    </InterfaceDirection>
   );
 }
 

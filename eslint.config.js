@@ -25,6 +25,21 @@ const banPackages = (regex, message) => ({
   'no-restricted-imports': ['error', { patterns: [{ regex, message }] }],
 });
 
+const WORDS = '/[A-Za-z]{2}/';
+const WORDED_PROPS =
+  '/^(title|label|hint|text|body|placeholder|action|alt|aria-label|accessibilityLabel)$/';
+const ANY_BRANCH = ['', 'ConditionalExpression > ', 'LogicalExpression > '];
+const untranslated = [
+  `JSXText[value=${WORDS}]`,
+  `JSXAttribute[name.name=${WORDED_PROPS}] > Literal[value=${WORDS}]`,
+  ...['JSXElement', `JSXAttribute[name.name=${WORDED_PROPS}]`].flatMap((holder) =>
+    ANY_BRANCH.map(
+      (branch) =>
+        `${holder} > JSXExpressionContainer > ${branch}:matches(Literal[value=${WORDS}], TemplateLiteral:has(> TemplateElement[value.cooked=${WORDS}]))`,
+    ),
+  ),
+].map((selector) => ({ selector, message: 'Words that a user sees go through t().' }));
+
 export default defineConfig(
   globalIgnores(['.local', '.expo', 'dist', 'android', 'ios', '**/generated']),
   js.configs.recommended,
@@ -47,6 +62,10 @@ export default defineConfig(
   {
     files: APP.map((folder) => `${folder}/**`),
     rules: banPackages('^firebase(/|$)', 'Only sync/ talks to Firebase.'),
+  },
+  {
+    files: VIEWS.map((folder) => `${folder}/**`),
+    rules: { 'no-restricted-syntax': ['error', ...untranslated] },
   },
   {
     files: ['sync/**', 'functions/**'],

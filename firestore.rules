@@ -82,6 +82,10 @@ service cloud.firestore {
       allow read: if isUser(resource.data.user_id) || isAdmin(resource.data.org_id);
     }
 
+    match /translations/{id} {
+      allow read: if isActive(resource.data.org_id);
+    }
+
     match /exports/{id} {
       allow read: if isStaff(resource.data.org_id);
     }

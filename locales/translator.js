@@ -1,4 +1,4 @@
-import { i18n } from '.';
+import { i18n, installLanguage } from '.';
 
 const BYTE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes'];
 
@@ -11,6 +11,7 @@ function lazily(make) {
 
 /** Everything that turns data into words, in one interface language. */
 export function createTranslator(language) {
+  if (!i18n.translations[language]) installLanguage(language);
   const t = (key, params) => i18n.t(key, { ...params, locale: language });
   const numbers = lazily(() => new Intl.NumberFormat(language, { maximumFractionDigits: 1 }));
   const days = lazily(() => new Intl.DateTimeFormat(language, { dateStyle: 'medium' }));

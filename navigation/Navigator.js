@@ -7,7 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { memberOf, useSession } from '../stores/session';
-import { useTranslator } from '../stores/settings';
+import { useDirection, useTranslator } from '../stores/settings';
 import { colors, fonts, isDark } from '../theme';
 import { firstRouteName, isReachable } from './access';
 import { linkingFor, startingState } from './linking';
@@ -35,6 +35,7 @@ const SCREEN_OPTIONS = {
 
 function SessionStack({ session }) {
   const { t } = useTranslator();
+  const direction = useDirection();
   const navigation = useNavigationContainerRef();
   const [initialState] = useState(() => startingState(session));
   const first = firstRouteName(session);
@@ -52,6 +53,7 @@ function SessionStack({ session }) {
     <NavigationContainer
       ref={navigation}
       theme={THEME}
+      direction={direction}
       linking={linkingFor(session)}
       initialState={initialState}
     >

@@ -2,20 +2,18 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { watchDroppedFiles } from '../device/droppedFiles';
 import { pickFiles } from '../device/pickFiles';
-import { saveFile } from '../device/saveFile';
 import { checkFileSize } from '../utils/spreadsheet/fileSize';
 import { importInBackground } from '../utils/xlsform/importInBackground';
+import { TEMPLATE } from '../utils/xlsform/template';
 import { reportError } from './feedback';
+import { saveWorkbook } from './spreadsheets';
 import { useAction } from './useAction';
 
 export const IMPORT_STEPS = ['reading', 'building', 'checking'];
 
 const isWorkbook = ({ name }) => !/\.csv$/i.test(name);
 
-export async function downloadTemplate() {
-  const { templateFile } = await import('../utils/xlsform/template');
-  await saveFile(templateFile());
-}
+export const downloadTemplate = () => saveWorkbook('questionnaire.xlsx', TEMPLATE);
 
 /** Reads the files that the user picks or drops. Lists that come later join the last workbook. */
 export function useFormImport() {

@@ -1,6 +1,6 @@
 // Reads Firestore, whose large SDK loads on first use: Home opens without it.
 // A query is a description from functions/contract/queries. Each document gains its `doc_id`.
-const firestore = () => import('./firestore');
+export const firestore = () => import('./firestore');
 
 const reading =
   (name) =>

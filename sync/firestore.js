@@ -2,6 +2,8 @@ import * as sdk from 'firebase/firestore';
 import { app, emulators } from '../firebase';
 import { fromFirebase, rethrow } from './firebaseErrors';
 
+// Others take the SDK from here, which keeps it in a file of its own on the web.
+export { sdk };
 export const db = sdk.getFirestore(app);
 if (emulators) sdk.connectFirestoreEmulator(db, emulators.host, emulators.firestore);
 

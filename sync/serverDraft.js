@@ -1,4 +1,3 @@
-import { Bytes, doc, runTransaction, serverTimestamp } from 'firebase/firestore';
 import { formDraftDocId } from '../functions/contract/ids.js';
 import {
   packDefinition,
@@ -7,8 +6,8 @@ import {
 } from '../functions/contract/packedDefinition.js';
 import { ENGINE_VERSION } from '../functions/engine/index.js';
 import { AppError } from '../utils/AppError';
+import { firestore, readDoc } from './database';
 import { rethrow } from './firebaseErrors';
-import { db, readDoc } from './firestore';
 
 /** A draft or a version from Firestore, with its definition unpacked. */
 export function unpacked(stored) {
@@ -29,7 +28,9 @@ export function serverDraft(owner) {
    * Replaces the draft, unless `isUnseen` of its revision: then it gives that draft instead.
    * A plain setDoc would wait while offline, and later overwrite whatever it found.
    */
-  function replace({ definition, base_version, revision }, isUnseen) {
+  async function replace({ definition, base_version, revision }, isUnseen) {
+    const { db, sdk } = await firestore();
+    const { Bytes, doc, runTransaction, serverTimestamp } = sdk;
     const ref = doc(db, 'formDrafts', id);
     const fields = {
       ...owner,

@@ -1,12 +1,10 @@
-import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
+import { firestore } from './database';
 import { rethrow } from './firebaseErrors';
-import { db } from './firestore';
 
-// A plain setDoc would wait while offline, and then stamp old figures with a new time.
-export const writeDeviceReport = (id, report) =>
-  runTransaction(
-    db,
-    async (write) =>
-      write.set(doc(db, 'devices', id), { ...report, reported_at: serverTimestamp() }),
-    { maxAttempts: 1 },
-  ).catch(rethrow);
+export async function writeDeviceReport(id, report) {
+  const { db, sdk } = await firestore();
+  const stamped = { ...report, reported_at: sdk.serverTimestamp() };
+  const write = async (transaction) => transaction.set(sdk.doc(db, 'devices', id), stamped);
+  // A plain setDoc would wait while offline, and then stamp old figures with a new time.
+  await sdk.runTransaction(db, write, { maxAttempts: 1 }).catch(rethrow);
+}

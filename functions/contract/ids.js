@@ -5,4 +5,5 @@ export const assignmentDocId = (surveyId, memberId) => `${surveyId}_${memberId}`
 export const countDocId = assignmentDocId;
 export const entityDocId = (surveyId, entityId) => `${surveyId}_${entityId}`;
 export const formDraftDocId = (surveyId, userId) => `${surveyId}_${userId}`;
+export const translationDocId = (orgId, language) => `${orgId}_${language}`;
 export const deviceDocId = (orgId, userId, install) => `${orgId}_${userId}_${install}`;

@@ -44,6 +44,7 @@ export const LIMITS = {
   batchRecords: 20,
   batchBytes: 1 * MB,
 
+  translationBytes: 900 * KB,
   nameLength: 200,
   passwordLength: 8,
   offlineDays: 30,

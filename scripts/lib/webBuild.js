@@ -1,4 +1,4 @@
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { SetupProblem, toolSucceeds } from './command.js';
 import { unlessFresh } from './freshness.js';
 
@@ -17,12 +17,22 @@ export function exportApp(folder, args) {
   });
 }
 
+// See device/sharedCode.web.js.
+function deferSharedCode(page) {
+  const script = /<script src="([^"]*__common[^"]*)" defer><\/script>/;
+  writeFileSync(
+    page,
+    readFileSync(page, 'utf8').replace(script, '<meta name="shared-code" content="$1">'),
+  );
+}
+
 /** Builds the web app with a service worker that keeps all of it for use offline. */
 export async function buildWeb(folder) {
   console.log('Building the web app…');
   if (!(await exportApp(folder, ['--platform', 'web']))) {
     throw new SetupProblem('The web build failed: see the message above.');
   }
+  deferSharedCode(`${folder}/index.html`);
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: folder,

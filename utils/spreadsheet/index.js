@@ -4,6 +4,7 @@ import { readWorkbook } from './workbook.js';
 
 export { checkFileSize };
 export { plainName } from './rows.js';
+export { writeWorkbook } from './writeWorkbook.js';
 
 /**
  * The sheets of an .xlsx or .csv file, each `{ name, rows }`, or an AppError that names the cause.

@@ -1,7 +1,5 @@
 import { utils, write } from 'xlsx';
 
-export const XLSX_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 /** The bytes of an .xlsx file, from rows of cells by sheet name. */
 export function writeWorkbook(sheets) {
   const workbook = utils.book_new();

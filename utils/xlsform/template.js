@@ -1,6 +1,5 @@
-import { writeWorkbook, XLSX_MIME } from '../spreadsheet/writeWorkbook.js';
-
-const SHEETS = {
+/** A small XLSForm to start from. */
+export const TEMPLATE = {
   survey: [
     [
       'type',
@@ -37,10 +36,3 @@ const SHEETS = {
     ['My survey', 'English (en)', '${name}'],
   ],
 };
-
-/** A small XLSForm to start from. */
-export const templateFile = () => ({
-  name: 'questionnaire.xlsx',
-  mime: XLSX_MIME,
-  parts: [writeWorkbook(SHEETS)],
-});

@@ -1,6 +1,6 @@
 import { compileForm, openInterview } from '../../../functions/engine/index.js';
-import { templateFile } from '../../../utils/xlsform/template.js';
-import { definitionOf, importFiles, importSheets, rows, YES_NO } from './importing';
+import { TEMPLATE } from '../../../utils/xlsform/template.js';
+import { definitionOf, importSheets, rows, YES_NO } from './importing';
 
 const interviewOf = (definition) => openInterview(compileForm(definition).form);
 const offered = (interview, key) => interview.choicesAt([key]).map(({ value }) => value);
@@ -177,9 +177,5 @@ test('columns by language, settings, and baseline only for a yes', async () => {
 });
 
 test('the template imports with nothing to report', async () => {
-  const { name, parts } = templateFile();
-  expect(await importFiles([{ name, bytes: parts[0] }])).toMatchObject({
-    errors: [],
-    warnings: [],
-  });
+  expect(await importSheets(TEMPLATE)).toMatchObject({ errors: [], warnings: [] });
 });
