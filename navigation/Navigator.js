@@ -10,7 +10,7 @@ import { memberOf, useSession } from '../stores/session';
 import { useDirection, useTranslator } from '../stores/settings';
 import { colors, fonts, isDark } from '../theme';
 import { firstRouteName, isReachable } from './access';
-import { linkingFor, startingState } from './linking';
+import { followLinks, linkingFor, startingState } from './linking';
 import RouteFrame from './RouteFrame';
 import { ROUTES } from './routes';
 
@@ -55,6 +55,7 @@ function SessionStack({ session }) {
       theme={THEME}
       direction={direction}
       linking={linkingFor(session)}
+      onReady={followLinks}
       initialState={initialState}
     >
       <Stack.Navigator initialRouteName={first} screenOptions={SCREEN_OPTIONS}>

@@ -6,6 +6,8 @@ import { ROUTES } from './routes';
 const screens = Object.fromEntries(ROUTES.map(({ name, path }) => [name, path]));
 
 let isLaunching = true;
+// A new stack reads the URL once more, and that is still the last user's.
+let isRestarting = false;
 // A link that needs a sign-in or an org waits here until the user has one.
 let waitingRoute = null;
 
@@ -28,6 +30,7 @@ export const linkingFor = (session) => ({
   prefixes: [`${config.scheme}://`, config.webUrl],
   config: { screens, initialRouteName: firstRouteName(session) },
   getStateFromPath(path) {
+    if (isRestarting) return undefined;
     const isRoot = /^\/?(\?|$)/.test(path);
     return stackOn(isRoot ? null : getStateFromPath(path, { screens })?.routes[0], session);
   },
@@ -35,7 +38,12 @@ export const linkingFor = (session) => ({
 
 /** At launch the URL decides. A new user or org starts afresh, not on the last one's screen. */
 export function startingState(session) {
-  if (!isLaunching) return stackOn(waitingRoute, session);
+  isRestarting = !isLaunching;
+  if (isRestarting) return stackOn(waitingRoute, session);
   isLaunching = false;
   return undefined;
+}
+
+export function followLinks() {
+  isRestarting = false;
 }

@@ -16,7 +16,10 @@ async function start() {
   onStop(() => console.log('\nSaving the data and stopping…'));
 
   const { DEMO_EMAILS, DEMO_PASSWORD, seedDemoOnce } = await import('../demo/seed.js');
-  await seedDemoOnce();
+  const seeding = seedDemoOnce();
+  // Stopping half-way would keep half a demo.
+  onStop(() => Promise.allSettled([seeding]));
+  await seeding;
   console.log(`\nOpen ${webUrl} and sign in with the password ${DEMO_PASSWORD} as:`);
   for (const email of DEMO_EMAILS) console.log(`  ${email}`);
   console.log('\nCtrl-C stops everything and keeps the data.');

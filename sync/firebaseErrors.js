@@ -20,6 +20,7 @@ const OUR_CODES = {
   'functions/deadline-exceeded': 'offline',
   unauthenticated: 'signed_out',
   unavailable: 'offline',
+  'deadline-exceeded': 'offline',
   'permission-denied': 'denied',
 };
 
