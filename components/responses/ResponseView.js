@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { hasPlace } from '../../map/geo';
 import { flagsOf, nameOfResponse } from '../../stores/responses/submissionFacts';
 import { useForms } from '../../stores/responses/useForms';
 import { useTranslator } from '../../stores/settings';
@@ -7,6 +8,7 @@ import { useMemberNames } from '../../stores/useMemberNames';
 import { shared, space } from '../../theme';
 import Button from '../Button';
 import Loaded from '../Loaded';
+import PinMap from '../map/PinMap';
 import Notice from '../Notice';
 import Text from '../Text';
 import { useIsWide } from '../useIsWide';
@@ -23,6 +25,7 @@ export default function ResponseView({ submission, linkedFileId }) {
   const shown = copy && copy.hash !== submission.hash ? copy : submission;
   const { forms, error, retry } = useForms(submission.survey_id, [shown.version]);
   const form = forms.get(shown.version);
+  const { lat, lon, accuracy_m } = shown;
 
   return (
     <View style={[styles.page, isWide && styles.beside]}>
@@ -45,6 +48,7 @@ export default function ResponseView({ submission, linkedFileId }) {
         </Loaded>
       </View>
       <View style={[shared.stack, isWide && styles.side]}>
+        {hasPlace(shown) && <PinMap point={{ lat, lon, accuracy_m }} />}
         <ResponseFacts submission={shown} nameOf={nameOf} />
         {submission.entity_id && <OtherVisits submission={submission} nameOf={nameOf} />}
         <EditHistory submission={submission} shown={shown} onShow={setCopy} nameOf={nameOf} />

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { translate, TYPES } from '../../functions/engine/index.js';
+import { own } from '../../functions/engine/json.js';
 import { answerText } from '../../questions/answerText';
 import { answersOf, flagsOf, nameOfResponse } from '../../stores/responses/submissionFacts';
 import { chooseLanguage } from '../../utils/languages';
 import { plainText } from '../../utils/markdown';
-import { ownValue } from '../../utils/ownValue';
 import Icon from '../Icon';
 import ResponseLink from './ResponseLink';
 
@@ -31,7 +31,7 @@ function answerColumns({ headingForm, forms, languageWishes, translator }) {
   const render = (key) => (row) => {
     const { definition, questions } = forms.get(row.version) ?? {};
     const question = questions?.get(key)?.question;
-    const value = ownValue(answersOf(row), key);
+    const value = own(answersOf(row), key);
     return question ? answerText({ question, value, definition, language }, translator) : '';
   };
 

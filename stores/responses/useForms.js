@@ -1,13 +1,10 @@
 import { useCallback, useState } from 'react';
-import { versionDocId } from '../../functions/contract/ids.js';
-import { unpackDefinition } from '../../functions/contract/packedDefinition.js';
 import { listQuestions } from '../../functions/engine/index.js';
-import { readDoc } from '../../sync/database';
 import { useLoad } from '../useLoad';
+import { readVersion } from '../versions';
 
 async function readForm(surveyId, version) {
-  const stored = await readDoc('formVersions', versionDocId(surveyId, version));
-  const definition = unpackDefinition(stored.definition.toUint8Array());
+  const { definition } = await readVersion(surveyId, version);
   const questions = new Map(listQuestions(definition).map((entry) => [entry.question.key, entry]));
   return [version, { definition, questions }];
 }
