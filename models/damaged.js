@@ -22,9 +22,16 @@ const salvage = (text, field) => text.match(new RegExp(`"${field}":"([^"\\\\]*)`
 export function damagedRecords({ media, onChange }) {
   const found = new Map();
 
+  async function erase(id) {
+    await found.get(id).erase();
+    found.delete(id);
+    onChange('damaged');
+  }
+
   return {
     list: () => [...found.values()].map(({ item }) => item),
     has: (id) => found.has(id),
+    isJustNewer: (id) => found.get(id).item.code === 'newer_format',
 
     /** The stored text, exactly as it was found. */
     rawText: (id) => found.get(id).text,
@@ -42,10 +49,11 @@ export function damagedRecords({ media, onChange }) {
       }
     },
 
+    /** Removes the stored text, and leaves the media. */
+    erase,
+
     async discard(id) {
-      await found.get(id).erase();
-      found.delete(id);
-      onChange('damaged');
+      await erase(id);
       await media.removeAll(id);
     },
   };

@@ -38,6 +38,12 @@ export async function openDrafts(context, isFinalized) {
     onChange('drafts');
   }
 
+  async function enlist(id) {
+    const draft = await read(id).catch(skipUnreadable);
+    if (draft) summaries.set(id, summaryOf(draft));
+    return Boolean(draft);
+  }
+
   function unlist(id) {
     if (summaries.delete(id)) onChange('drafts');
   }
@@ -45,8 +51,7 @@ export async function openDrafts(context, isFinalized) {
   await Promise.all(
     texts.ids().map(async (id) => {
       if (await isFinalized(id)) finalized.add(id);
-      const draft = await read(id).catch(skipUnreadable);
-      if (draft) summaries.set(id, summaryOf(draft));
+      else await enlist(id);
     }),
   );
 
@@ -85,9 +90,15 @@ export async function openDrafts(context, isFinalized) {
         unlist(id);
       }),
 
-    /** The superseded drafts that are still stored. Each marks a Finalize with steps to go. */
+    /** The superseded drafts that are still stored. */
     leftoverIds: () => texts.ids().filter((id) => finalized.has(id)),
     removeLeftover: texts.remove,
+
+    /** Makes a leftover a draft again, and resolves to whether it can be read. */
+    reinstate(id) {
+      finalized.delete(id);
+      return enlist(id);
+    },
 
     allSaved: () => inOrder(() => {}),
 

@@ -34,7 +34,8 @@ export function submissionRecord({ org_id, owner_id, is_monitoring, definition, 
   return { ...record, hash: hashContent(content), bytes: content.length };
 }
 
-export async function finalize({ orgId, userId, forms, submissions }, draft, answers, now) {
+export async function finalize(workspace, draft, answers, now) {
+  const { orgId, userId, forms } = workspace;
   const record = submissionRecord({
     org_id: orgId,
     owner_id: userId,
@@ -43,5 +44,5 @@ export async function finalize({ orgId, userId, forms, submissions }, draft, ans
     draft: { ...draft, finalized_at: new Date(now).toISOString() },
     answers,
   });
-  await submissions.finalize(record);
+  await workspace.finalize(record);
 }

@@ -30,6 +30,8 @@ export async function openLedger({ files, folder, onChange }) {
     async count({ id, ledger_id, sequence, survey_id, version }) {
       const changed = await file.change((ledger) => {
         if (ledger_id !== ledger.id || sequence <= ledger.sequence) return {};
+        // A record that a flat battery turned back into a draft has been counted before.
+        if (ledger.latest[survey_id] === id) return { sequence };
         const before = countsOf(survey_id);
         const after = { ...before, [version]: (before[version] ?? 0) + 1 };
         return {

@@ -1,5 +1,3 @@
-import pLimit from 'p-limit';
-import { mediaKey } from '../functions/contract/media.js';
 import { skipUnreadable } from './damaged';
 import { receiptFiles } from './receipts';
 import { storedFormat } from './storedFormat';
@@ -21,12 +19,10 @@ const unsentItem = (entry) => ({ ...entry, status: entry.error ? 'failed' : 'que
 const syncedItem = (receipt) => ({ ...receipt, status: 'synced' });
 
 /** Finalized interviews. Each is a file that is written once and is the truth about it. */
-export function submissionFiles(context, { drafts, queue, ledger, has }) {
-  const { files, folder, media, damaged, onError } = context;
+export function submissionFiles(context, { queue, ledger, has }) {
+  const { files, folder, damaged, onError } = context;
   const receipts = receiptFiles(context, requeue);
-  const inOrder = pLimit(1);
   const pathOf = (id) => submissionPath(folder, id);
-  let lastSequence = 0;
 
   async function read(id) {
     const text = await files.readText(pathOf(id));
@@ -34,13 +30,7 @@ export function submissionFiles(context, { drafts, queue, ledger, has }) {
     return damaged.parse(format, text, { id, kind: 'submission', erase });
   }
 
-  async function readInSequence(ids) {
-    const records = await Promise.all(ids.map((id) => read(id).catch(skipUnreadable)));
-    return records.filter(Boolean).sort((a, b) => a.sequence - b.sequence);
-  }
-
   async function enqueue(record) {
-    lastSequence = Math.max(lastSequence, record.sequence);
     if (queue.has(record.id) || (await receipts.read(record.id))) return;
     await queue.add(summaryOf(record)).catch(onError);
   }
@@ -50,34 +40,11 @@ export function submissionFiles(context, { drafts, queue, ledger, has }) {
     if (record) await enqueue(record);
   }
 
-  async function dropUnusedMedia(record) {
-    for (const id of await media.list(record.id)) {
-      if (!record.media.some((file) => file.id === id)) await media.remove(mediaKey(record.id, id));
-    }
-  }
-
-  // The steps of Finalize after the file. Each may be repeated, and the draft goes last, so that
-  // a start-up knows from its presence to take them again.
-  async function completeFinalizing(ids) {
-    const records = await readInSequence(ids);
-    for (const record of records) await enqueue(record);
-    for (const record of records) {
-      await ledger.count(record);
-      await dropUnusedMedia(record);
-      await drafts.removeLeftover(record.id);
-    }
-  }
-
-  async function writeOnce(record) {
-    if (await has(record.id)) return;
-    const previous = Math.max(lastSequence, queue.list().at(-1)?.sequence ?? 0);
-    const stamp = await ledger.nextStamp(previous);
-    await files.write(pathOf(record.id), format.stringify({ ...record, ...stamp }));
-  }
-
   return {
     has,
     read,
+    write: (record) => files.write(pathOf(record.id), format.stringify(record)),
+    enqueue,
     unsent: () => queue.list().map(unsentItem),
 
     /** Every submission's summary and `status`: the unsent in their order, then the newest synced. */
@@ -96,34 +63,19 @@ export function submissionFiles(context, { drafts, queue, ledger, has }) {
       return record ? JSON.parse(record.answers) : null;
     },
 
-    /** Fails only if the file was not written, which leaves the draft as it was. */
-    finalize: (record) =>
-      inOrder(async () => {
-        await drafts.supersede(record.id, () => writeOnce(record));
-        await completeFinalizing([...new Set([...drafts.leftoverIds(), record.id])]).catch(onError);
-      }),
-
-    resumeFinalizing: () => inOrder(() => completeFinalizing(drafts.leftoverIds()).catch(onError)),
-
     async markSynced(record, { hash, synced_at }) {
       await receipts.write({ ...summaryOf(record), hash, synced_at });
       await queue.remove(record.id);
     },
 
     /** Makes the queue agree with the files. It lists them all, so Home does not wait for it. */
-    repairQueue: () =>
-      inOrder(async () => {
-        const [ids, receipted] = await Promise.all([
-          files.list(`${folder}/submissions`),
-          receipts.ids().then((found) => new Set(found)),
-        ]);
-        for (const id of ids) {
-          if (queue.has(id)) {
-            if (receipted.has(id) && (await receipts.read(id))) await queue.remove(id);
-          } else if (!receipted.has(id)) {
-            await requeue(id);
-          }
-        }
-      }),
+    async repairQueue() {
+      const ids = await files.list(`${folder}/submissions`);
+      const receipted = new Set(await receipts.ids());
+      for (const id of ids) {
+        if (!queue.has(id) && !receipted.has(id)) await requeue(id);
+        if (queue.has(id) && receipted.has(id) && (await receipts.read(id))) await queue.remove(id);
+      }
+    },
   };
 }

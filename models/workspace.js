@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { damagedRecords } from './damaged';
 import { openDrafts } from './drafts';
 import { entityFiles } from './entities';
+import { finalizeSteps } from './finalizeSteps';
 import { formFiles, openCatalog } from './forms';
 import { explainFullDisk } from './fullDisk';
 import { openLedger } from './ledger';
@@ -44,11 +45,12 @@ export async function openWorkspace({ storage, clock, userId, orgId, onChange, o
     openLedger(context),
     openCatalog(context),
   ]);
-  const submissions = submissionFiles(context, { drafts, queue, ledger, has });
+  const submissions = submissionFiles(context, { queue, ledger, has });
   const forms = formFiles(context, { drafts, queue, ledger, catalog });
   const entities = entityFiles(context, { submissions, forms, ledger });
-  await submissions.resumeFinalizing();
+  const { finalize, resume } = finalizeSteps(context, { submissions, drafts, queue, ledger });
+  await resume();
 
   const parts = { media, damaged, drafts, queue, ledger, submissions, forms, entities };
-  return { userId, orgId, installId, files, folder, ...parts };
+  return { userId, orgId, installId, files, folder, finalize, ...parts };
 }

@@ -1,3 +1,4 @@
+import { AppError } from '../utils/AppError';
 import { deviceReport } from './deviceReport';
 import { formsPass, withdrawForms } from './downloads';
 import { lane } from './lane';
@@ -11,12 +12,20 @@ import { surveyWatcher } from './surveyWatcher';
  * `{ syncing, problem, sending, parts }`, and `onSwitch(form, previousVersion)` each new version.
  */
 export function startSync(options) {
-  const { workspace, server, clock, member, steps, onState, onSwitch, onError } = options;
+  const { workspace, clock, member, steps, onState, onSwitch, onError } = options;
   const { forms, queue, submissions } = workspace;
   const isActive = member.status === 'active';
   let stopped = false;
   let gaveWay = false;
   let parts = {};
+
+  // By the time a late reply comes, another tab or sign-in may have the workspace.
+  const unlessStopped = (result) => (stopped ? Promise.reject(new AppError('signed_out')) : result);
+  const server = {
+    ...options.server,
+    readDoc: (...args) => options.server.readDoc(...args).then(unlessStopped),
+    readDocs: (query) => options.server.readDocs(query).then(unlessStopped),
+  };
 
   const tell = (changes) => stopped || onState(changes);
   const newLane = (pass) => lane(pass, { clock, onChange: tellProgress });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../../stores/connection';
 import { syncNow, useField } from '../../stores/field';
-import { useMember } from '../../stores/session';
+import { useMember, useSession } from '../../stores/session';
 import { useTranslator } from '../../stores/settings';
 import { isLinkError } from '../../sync/retries';
 import { shared, space } from '../../theme';
@@ -14,7 +14,9 @@ function Problem() {
   const { t, describeError } = useTranslator();
   const problem = useField((state) => state.problem);
   const online = useOnline();
+  const needsPassword = useSession((state) => state.needsPassword);
   if (!problem) return null;
+  if (needsPassword) return <Notice tone="warning" text={t('refusals.signed_out')} />;
   if (!isLinkError(problem)) return <Notice tone="danger" text={describeError(problem)} />;
   return online ? <Notice tone="warning" text={t('field.unreachable')} /> : null;
 }

@@ -29,10 +29,30 @@ test('dying after any write of Finalize leaves a whole draft or a whole queued r
     expect(JSON.parse((await readDoc('submissions', made.id)).answers)).toEqual(made.saved);
     expect([await serverTotal(), forms.get(survey_id).collected]).toEqual([1, 1]);
     expect(await media.list(made.id)).toEqual([made.saved.photo_1.id]);
+    phone.clock.advance(60_000);
+    await phone.link.drain();
     expect(await phone.disk.records.keys('')).toEqual([]);
   }
   expect(new Set(outcomes)).toEqual(new Set(['draft', 'queued']));
 });
+
+test.each(['write', 'remove'])(
+  'if a flat battery undoes the new file (%s), the interview is a draft again',
+  async (undo) => {
+    const { phone, interview, statuses, survey_id } = await fieldTrip();
+    const made = await interview('Mali', { photos: 1 });
+    await phone.link.drain(offline);
+    await phone.disk.files[undo](`${phone.workspace.folder}/submissions/${made.id}`, '');
+    await phone.restart();
+    await phone.link.drain();
+    expect([await statuses(), phone.workspace.damaged.list()]).toEqual([{}, []]);
+
+    await phone.finalize(await phone.workspace.drafts.read(made.id));
+    await phone.link.drain();
+    expect(JSON.parse((await readDoc('submissions', made.id)).answers)).toEqual(made.saved);
+    expect(phone.workspace.forms.get(survey_id).collected).toBe(1);
+  },
+);
 
 test('a draft that is cut short is kept, named and readable as text, and the others open', async () => {
   const { phone, draft, interview, statuses } = await fieldTrip();
@@ -61,6 +81,7 @@ test('a damaged submission is set aside, and damage to any other file heals', as
   const sent = await interview('Sent');
   await phone.link.drain();
   const [broken, waiting] = [await interview('Broken'), await interview('Waiting')];
+  phone.clock.advance(60_000);
   await phone.link.drain(offline);
 
   const { folder } = phone.workspace;
