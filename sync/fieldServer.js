@@ -4,6 +4,7 @@ import { idToken } from './auth';
 import { callServer } from './callServer';
 import { readDoc, readDocs, watchDoc, watchDocs } from './database';
 import { serverMedia } from './serverMedia';
+import { writeDeviceReport } from './writeDeviceReport';
 
 /** The server as sync sees it, for the owner of a workspace. */
 export const fieldServer = ({ userId, orgId, installId }) => ({
@@ -19,7 +20,6 @@ export const fieldServer = ({ userId, orgId, installId }) => ({
   renewToken: () => idToken(userId, { refresh: true }),
 
   async report(figures) {
-    const { writeDeviceReport } = await import('./writeDeviceReport');
     const report = { ...figures, platform: config.platform, app_version: config.version };
     await writeDeviceReport(deviceDocId(orgId, userId, installId), report);
   },

@@ -3,7 +3,7 @@ import { deviceReport } from './deviceReport';
 import { formsPass, withdrawForms } from './downloads';
 import { lane } from './lane';
 import { outboxPass } from './outbox';
-import { stepPass } from './stepPass';
+import { stepLanes } from './stepLanes';
 import { surveyWatcher } from './surveyWatcher';
 
 /**
@@ -16,8 +16,6 @@ export function startSync(options) {
   const { forms, queue, submissions } = workspace;
   const isActive = member.status === 'active';
   let stopped = false;
-  let gaveWay = false;
-  let parts = {};
 
   // By the time a late reply comes, another tab or sign-in may have the workspace.
   const unlessStopped = (result) => (stopped ? Promise.reject(new AppError('signed_out')) : result);
@@ -52,7 +50,7 @@ export function startSync(options) {
   const downloads = newLane(async () => {
     if (!isPruned) for (const { survey_id } of forms.list()) await forms.prune(survey_id);
     isPruned = true;
-    await (isActive ? updateForms() : withdrawForms(workspace)).finally(requestSteps);
+    await (isActive ? updateForms() : withdrawForms(workspace)).finally(extras.request);
     if (isActive) report.request();
   });
   const watcher = surveyWatcher({ server, member, onChange: downloads.request, onError });
@@ -65,30 +63,17 @@ export function startSync(options) {
       await forms.setLastSync(new Date(clock.now()).toISOString());
   });
 
-  function shouldPause() {
-    gaveWay ||= Boolean(outbox.running());
-    return stopped || gaveWay;
-  }
-
-  const stepLanes = steps.map((step) => {
-    function onPart(surveyId, part) {
-      parts = { ...parts, [surveyId]: { ...parts[surveyId], [step.name]: part } };
-      tell({ parts });
-    }
-    const mayDownload = () => isActive;
-    return newLane(stepPass(step, { workspace, server, mayDownload, shouldPause, onPart }));
+  const extras = stepLanes(steps, {
+    ...{ workspace, server, clock, isActive, outbox },
+    onState: tell,
+    onChange: tellProgress,
   });
   const main = [outbox, downloads, report];
   const running = () => main.map((each) => each.running()).filter(Boolean);
 
-  function requestSteps() {
-    gaveWay = false;
-    for (const { request } of stepLanes) request();
-  }
-
   function tellProgress() {
-    if (gaveWay && !outbox.running()) requestSteps();
-    const problem = main.map((each) => each.problem()).find(Boolean) ?? null;
+    extras.resumeIfFree();
+    const problem = [...main, extras].map((each) => each.problem()).find(Boolean) ?? null;
     tell({ syncing: running().length > 0, problem });
   }
 
@@ -103,11 +88,11 @@ export function startSync(options) {
   }
 
   request();
-  requestSteps();
+  extras.request();
 
   return {
     request,
-    requestSteps,
+    requestSteps: extras.request,
     send: outbox.request,
     retry,
 
@@ -119,7 +104,7 @@ export function startSync(options) {
     stop() {
       stopped = true;
       watcher.stop();
-      for (const { stop } of [...main, ...stepLanes]) stop();
+      for (const { stop } of [...main, extras]) stop();
     },
   };
 }

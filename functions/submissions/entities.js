@@ -41,7 +41,6 @@ function mergeIntoEntity(batch, snapshot, visits) {
   const { org_id, survey_id, entity_id: id } = visits[0].document;
   const first = visits.find(({ document }) => document.id === id);
 
-  // Until its first visit has arrived an entity has no `baseline`, and so is not listed.
   const knownText = stored?.baseline ?? stored?.early_answers ?? '{}';
   const baseline = mergeBaselines(JSON.parse(knownText), visits, first);
   const text = JSON.stringify(baseline);
@@ -57,10 +56,10 @@ function mergeIntoEntity(batch, snapshot, visits) {
   };
   if (first || text !== knownText) {
     const { label, lat, lon } = first?.document ?? {};
+    // Until its first visit has arrived an entity has no `baseline`, and so is not listed.
+    const isListed = first || stored?.baseline;
     const fields = {
-      ...(first || stored?.baseline
-        ? { baseline: text, early_answers: null }
-        : { early_answers: text }),
+      ...(isListed ? { baseline: text, early_answers: null } : { early_answers: text }),
       ...(first && { label, lat, lon }),
     };
     // The new text builds on what was read, so the commit must fail if that has changed.
