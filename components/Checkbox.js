@@ -1,10 +1,8 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { RADIUS, shared, TOUCH_TARGET } from '../theme';
 import { pressOnSpace } from '../utils/pressOnSpace';
 import Icon from './Icon';
 import Text from './Text';
-
-const ICONS = { true: 'checkbox', false: 'square-outline', mixed: 'remove-circle' };
 
 /** `checked` is true, false or 'mixed'. */
 export default function Checkbox({ label, hideLabel, checked = false, onChange, disabled, style }) {
@@ -26,7 +24,10 @@ export default function Checkbox({ label, hideLabel, checked = false, onChange, 
         style,
       ]}
     >
-      <Icon name={ICONS[checked]} size={24} />
+      <View style={styles.mark}>
+        <Icon name={checked === true ? 'checkbox' : 'square-outline'} size={24} />
+        {checked === 'mixed' && <Icon name="remove" size={18} style={styles.dash} />}
+      </View>
       {hideLabel ? null : <Text style={shared.shrink}>{label}</Text>}
     </Pressable>
   );
@@ -35,4 +36,6 @@ export default function Checkbox({ label, hideLabel, checked = false, onChange, 
 const styles = StyleSheet.create({
   box: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, borderRadius: RADIUS },
   alone: { justifyContent: 'center' },
+  mark: { alignItems: 'center', justifyContent: 'center' },
+  dash: { position: 'absolute' },
 });
