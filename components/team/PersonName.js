@@ -1,12 +1,12 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { nameOf } from '../../functions/contract/people.js';
-import { shared } from '../../theme';
+import { space } from '../../theme';
 import Text from '../Text';
 
 export default function PersonName({ person }) {
   const name = nameOf(person);
   return (
-    <View style={shared.shrink}>
+    <View style={styles.lines}>
       <Text variant="strong" numberOfLines={1}>
         {name}
       </Text>
@@ -18,3 +18,5 @@ export default function PersonName({ person }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ lines: { flexShrink: 1, paddingVertical: space.xs } });

@@ -8,7 +8,7 @@ export default function SearchField({ value, onChange }) {
     <TextField
       hideLabel
       label={t('team.search')}
-      placeholder={t('team.search')}
+      placeholder={t('common.search')}
       autoCapitalize="none"
       autoCorrect={false}
       value={value}

@@ -3,12 +3,12 @@ import { shared, space } from '../../theme';
 import { useIsWide } from '../useIsWide';
 
 /** A `side` panel and a table, in a screen that scrolls. On a phone one is above the other. */
-export default function SideBySide({ side, children }) {
+export default function SideBySide({ side, tableFirst, children }) {
   const wide = useIsWide();
   return (
-    <View style={[styles.both, wide && styles.beside]}>
+    <View style={[styles.both, wide ? styles.beside : tableFirst && styles.reversed]}>
       <View style={[shared.stack, wide && styles.side]}>{side}</View>
-      <View style={[shared.stack, styles.main, wide && shared.fill]}>{children}</View>
+      <View style={[shared.stack, wide ? styles.wideTable : styles.table]}>{children}</View>
     </View>
   );
 }
@@ -17,5 +17,7 @@ const styles = StyleSheet.create({
   both: { gap: space.lg },
   beside: { flexDirection: 'row' },
   side: { width: 360 },
-  main: { height: 560 },
+  reversed: { flexDirection: 'column-reverse' },
+  table: { height: 380 },
+  wideTable: { flex: 1, height: 560 },
 });

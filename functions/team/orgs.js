@@ -6,7 +6,7 @@ import { ANY_ACCOUNT } from '../core/callable.js';
 import { db, docRef, readDoc, serverTime } from '../core/database.js';
 import * as inputs from '../core/inputs.js';
 import { addMember } from './members.js';
-import { whileAdmin } from './people.js';
+import { TEAM_FORMAT, whileAdmin } from './people.js';
 
 /** The caller chooses the id, so that a retry after a lost reply makes no second org. */
 export const createOrg = {
@@ -18,7 +18,8 @@ export const createOrg = {
         await requireMember(org_id, caller.id, ADMINS, transaction);
         return;
       }
-      transaction.create(docRef('orgs', org_id), { id: org_id, name, created_at: serverTime() });
+      const org = { format: TEAM_FORMAT, id: org_id, name, created_at: serverTime() };
+      transaction.create(docRef('orgs', org_id), org);
       const member = addMember(transaction, { id: randomUUID(), org_id, role: 'admin' }, caller);
       audit(transaction, member, 'org_created', { name });
     }),

@@ -1,45 +1,31 @@
-import { useEffect } from 'react';
 import NewAccountForm from '../../components/account/NewAccountForm';
-import Button from '../../components/Button';
 import CodeForm from '../../components/joining/CodeForm';
 import MyRequests from '../../components/joining/MyRequests';
 import WithServerSignIn from '../../components/joining/WithServerSignIn';
 import Screen from '../../components/Screen';
-import InterfaceLanguageSelect from '../../components/settings/InterfaceLanguageSelect';
 import Text from '../../components/Text';
-import { openAfterSignIn } from '../../navigation/linking';
 import { signUp } from '../../stores/account';
 import { useUser } from '../../stores/session';
 import { useTranslator } from '../../stores/settings';
+import BeforeSignIn from './BeforeSignIn';
 
-export default function Join({ navigation, route: { name, params } }) {
+export default function Join({ route: { params } }) {
   const { t } = useTranslator();
-  const user = useUser();
 
-  useEffect(() => {
-    if (!user) openAfterSignIn({ name, params });
-  }, [user, name, params]);
-
-  if (user) {
+  if (!useUser()) {
     return (
-      <Screen>
-        <WithServerSignIn>
-          <MyRequests />
-          <CodeForm key={params?.code} initialCode={params?.code} />
-        </WithServerSignIn>
-      </Screen>
+      <BeforeSignIn name="Join" params={params}>
+        <Text>{t('joining.accountFirst')}</Text>
+        <NewAccountForm action={t('account.signUp')} onSubmit={signUp} />
+      </BeforeSignIn>
     );
   }
   return (
     <Screen>
-      <Text>{t('joining.accountFirst')}</Text>
-      <NewAccountForm action={t('account.signUp')} onSubmit={signUp} />
-      <Button
-        variant="link"
-        title={t('joining.haveAccount')}
-        onPress={() => navigation.popToTop()}
-      />
-      <InterfaceLanguageSelect />
+      <WithServerSignIn>
+        <MyRequests />
+        <CodeForm key={params?.code} initialCode={params?.code} />
+      </WithServerSignIn>
     </Screen>
   );
 }

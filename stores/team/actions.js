@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { saveFile } from '../../device/saveFile';
 import { CSV_MIME, csvFile } from '../../functions/contract/csv.js';
 import { inGroups } from '../../functions/contract/inGroups.js';
@@ -8,16 +7,16 @@ import { AppError } from '../../utils/AppError';
 import { callOrg } from '../callOrg';
 import { getSession } from '../session';
 import { getTranslator } from '../settings';
-import { useAction } from '../useAction';
 
 /** Calls a team action for one commit's worth of `items` after another, and gives all results. */
 export async function callInGroups(action, field, items, input, onProgress) {
-  const { language } = getTranslator();
+  // Fixed now, since the user may switch to another org before the last call.
+  const shared = { org_id: getSession().org_id, language: getTranslator().language, ...input };
   const results = [];
   let done = 0;
   for (const group of inGroups(items, LIMITS.peoplePerCommit)) {
     onProgress?.({ done, total: items.length });
-    results.push(await callOrg(`team.${action}`, { ...input, language, [field]: group }));
+    results.push(await callOrg(`team.${action}`, { ...shared, [field]: group }));
     done += group.length;
   }
   return results.flat();
@@ -28,12 +27,6 @@ export function actOnPeople(action, people, input, onProgress) {
   const isSelf = ({ user_id }) => user_id === getSession().user.id;
   const ids = [...people].sort((a, b) => isSelf(a) - isSelf(b)).map(({ id }) => id);
   return callInGroups(action, 'member_ids', ids, input, onProgress);
-}
-
-/** `useAction` for `action(onProgress)`. While it runs, `progress` is `{ done, total }`. */
-export function useLongAction(action) {
-  const [progress, setProgress] = useState(null);
-  return { progress, ...useAction(() => action(setProgress).finally(() => setProgress(null))) };
 }
 
 /** `answer` is 'approve' or 'decline'. */

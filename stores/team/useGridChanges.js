@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { isEnumerator, reassign } from '../../functions/contract/people.js';
 import { callOrg } from '../callOrg';
+import { reportError } from '../feedback';
 import { callInGroups } from './actions';
 
 async function send({ memberIds, survey_ids, active, target }) {
@@ -33,7 +34,6 @@ function surveyAfter(survey, change) {
  */
 export function useGridChanges(team) {
   const [changes, setChanges] = useState([]);
-  const [error, setError] = useState(null);
   const lastCall = useRef(Promise.resolve());
 
   const apply = useCallback((change) => {
@@ -43,11 +43,10 @@ export function useGridChanges(team) {
           .filter((other) => !(other.began_at < began_at - millisecondsInMinute))
           .map((other) => (other === change ? { ...change, began_at } : other)),
       );
-    function takeBack(failure) {
+    function takeBack(error) {
       setChanges((all) => all.filter((other) => other !== change));
-      setError(failure);
+      reportError(error);
     }
-    setError(null);
     setChanges((all) => [...all, change]);
     lastCall.current = lastCall.current.then(() => send(change).then(confirm).catch(takeBack));
   }, []);
@@ -60,6 +59,5 @@ export function useGridChanges(team) {
     surveys: team.surveys.map((survey) => changes.reduce(surveyAfter, survey)),
     apply,
     isSaving: changes.some(({ began_at }) => !began_at),
-    error,
   };
 }

@@ -1,32 +1,26 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { pickFiles } from '../../device/pickFiles';
 import { obstaclesByEmail } from '../../functions/contract/people.js';
-import { ROLES } from '../../functions/contract/roles.js';
 import { AppError } from '../../utils/AppError';
 import { pastedRows, readPeople, rowsOfPeople } from '../../utils/peopleList';
 import { useTranslator } from '../settings';
+import { pickSpreadsheet } from '../spreadsheets';
 import { useAction } from '../useAction';
-import { callInGroups, useLongAction } from './actions';
+import { callInGroups } from './actions';
+import { useLongAction } from './useLongAction';
 
 /** What the admin has entered: pasted `text` or a `file`, and what its rows take by default. */
 export const EMPTY_DRAFT = { text: '', file: null, role: 'enumerator', survey_ids: [] };
 
 async function pickPeopleFile() {
-  const [file] = await pickFiles();
-  if (!file) return null;
-  const { checkFileSize, readSheets } = await import('../../utils/spreadsheet');
-  checkFileSize(file);
-  return {
-    name: file.name,
-    rows: rowsOfPeople(readSheets(await file.read(0, file.size), file.name)),
-  };
+  const file = await pickSpreadsheet();
+  return file && { name: file.name, rows: rowsOfPeople(file.sheets) };
 }
 
 function readDraft({ text, file, ...defaults }, surveys, t) {
-  const roleNames = Object.fromEntries(ROLES.map((role) => [role, t(`roles.${role}`)]));
+  const roleName = (role) => t(`roles.${role}`);
   try {
     const rows = file?.rows ?? pastedRows(text, t('team.invite.people'));
-    return readPeople(rows, { surveys, roleNames, defaults });
+    return readPeople(rows, { surveys, roleName, defaults });
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
     return { people: [], faults: [], ignoredColumns: [], error };

@@ -17,6 +17,8 @@ export function fieldOf(heading) {
 
 export const isHeader = ({ cells }) => cells.some((cell) => fieldOf(cell) === 'email');
 
+export const hasAtSign = (cell) => cell.includes('@');
+
 export const unquote = (text) => text.trim().replace(/^(["'])(.*)\1$/s, '$2');
 
 /** A bare address, or `Name <address>`. */
@@ -28,10 +30,10 @@ export function readMailbox(cell) {
   return { email, name: unquote(name) };
 }
 
-/** Readers for cells that name a role or surveys. `roleNames` has each role's translated name. */
-export function cellReaders({ surveys, roleNames }) {
+/** Readers for cells that name a role or surveys. `roleName` translates a role. */
+export function cellReaders({ surveys, roleName }) {
   const roles = new Map(
-    ROLES.flatMap((role) => [role, roleNames[role]].map((name) => [plainName(name), role])),
+    ROLES.flatMap((role) => [role, roleName(role)].map((name) => [plainName(name), role])),
   );
   const idsByTitle = new Map();
   const idsOf = (title) => idsByTitle.get(plainName(title.normalize())) ?? [];

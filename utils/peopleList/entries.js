@@ -1,10 +1,8 @@
 import { isAddress } from '../../functions/contract/people.js';
-import { fieldOf, isHeader, readMailbox } from './cells.js';
+import { fieldOf, hasAtSign, isHeader, readMailbox } from './cells.js';
 
 // An entry is a person's cells by field, as `{ row, email, name, role, surveys }`, or else
 // `{ row, problem, value }`.
-
-const hasAtSign = (cell) => cell.includes('@');
 
 function aboveHeader({ number: row, cells }) {
   const value = cells.find((cell) => isAddress(readMailbox(cell).email));
@@ -50,7 +48,7 @@ export function entriesIn(rows, readers) {
     return { entries: rows.flatMap((row) => withoutHeader(row, readers)), ignoredColumns: [] };
 
   const headings = rows[headerAt].cells;
-  const fields = headings.map(fieldOf);
+  const fields = headings.slice(0, headings.findLastIndex(Boolean) + 1).map(fieldOf);
   const below = rows.slice(headerAt).filter((row) => !isHeader(row));
   return {
     entries: [

@@ -2,16 +2,16 @@ import { isAddress } from '../../functions/contract/people.js';
 import { COLLECTORS } from '../../functions/contract/roles.js';
 import { LIMITS } from '../../functions/engine/limits.js';
 import { AppError } from '../AppError.js';
-import { cellReaders, isHeader, readMailbox } from './cells.js';
+import { cellReaders, hasAtSign, isHeader, readMailbox } from './cells.js';
 import { entriesIn } from './entries.js';
 
 export { pastedRows } from './pasted.js';
 
 /** The rows of the one sheet that lists people. */
 export function rowsOfPeople(sheets) {
-  const having = (test) => sheets.filter(({ rows }) => rows.some(test));
-  const headed = having(isHeader);
-  const lists = headed.length ? headed : having(({ cells }) => cells.join().includes('@'));
+  const addressed = sheets.filter(({ rows }) => rows.some(({ cells }) => cells.some(hasAtSign)));
+  const headed = addressed.filter(({ rows }) => rows.some(isHeader));
+  const lists = headed.length ? headed : addressed;
   if (lists.length === 1) return lists[0].rows;
   const names = lists.map(({ name }) => name).join(', ');
   throw new AppError(lists.length ? 'several_people_sheets' : 'no_addresses', { names });
@@ -40,8 +40,8 @@ function personOf({ row, ...cells }, { roleIn, surveysIn }, defaults) {
  * Reads spreadsheet rows as `people`, each `{ row, email, name, role, survey_ids }`, and `faults`,
  * each `{ row, problem, value }`. A row with no role or surveys of its own takes the `defaults`.
  */
-export function readPeople(rows, { surveys, roleNames, defaults }) {
-  const readers = cellReaders({ surveys, roleNames });
+export function readPeople(rows, { surveys, roleName, defaults }) {
+  const readers = cellReaders({ surveys, roleName });
   const { entries, ignoredColumns } = entriesIn(rows, readers);
   if (entries.length > LIMITS.invitationRows)
     throw new AppError('too_many_people', { rows: entries.length, limit: LIMITS.invitationRows });

@@ -43,7 +43,7 @@ export default function CodesTab({ team }) {
 
   return (
     <Screen wide>
-      <SideBySide side={side}>
+      <SideBySide side={side} tableFirst={team.requests.length > 0}>
         <WaitingList requests={inOrderMade(team.requests)} />
       </SideBySide>
       {isCreating && <NewCodeDialog surveys={team.surveys} onClose={() => setIsCreating(false)} />}

@@ -35,6 +35,8 @@ export default function WaitingList({ requests }) {
     );
   }
 
+  const who = (request) => <PersonName person={request} />;
+
   const proof = ({ code, email_verified }) => (
     <>
       <Text variant="small">{showJoinCode(code)}</Text>
@@ -73,15 +75,9 @@ export default function WaitingList({ requests }) {
         rows={requests}
         rowKey={({ id }) => id}
         columns={[
-          {
-            key: 'who',
-            title: t('team.requests.title'),
-            width: 160,
-            grow: 3,
-            render: (request) => <PersonName person={request} />,
-          },
-          { key: 'proof', title: t('joining.code'), width: 180, render: proof },
-          { key: 'answer', title: t('team.requests.answer'), width: 128, grow: 0, render: answers },
+          { key: 'who', title: t('team.requests.title'), width: 158, grow: 3, render: who },
+          { key: 'answer', title: t('team.requests.answer'), width: 128, render: answers },
+          { key: 'proof', title: t('joining.code'), width: 180, grow: 0, render: proof },
         ]}
       />
     </>

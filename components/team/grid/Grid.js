@@ -12,6 +12,7 @@ import PersonName from '../PersonName';
 import Tick from './Tick';
 
 const ALL_ENUMERATORS = { id: 'all' };
+const ROOM_FOR_A_CHECKBOX = 190;
 
 const scopeOf = (people, surveys) => ({
   memberIds: new Set(people.map(({ id }) => id)),
@@ -67,12 +68,15 @@ export default function Grid({ people, surveys, inView, nameWidth, surveyWidth, 
       <Text variant="label">{forAll}</Text>
     ) : (
       <View style={styles.rowHead}>
-        <Checkbox
-          hideLabel
-          label={t('team.grid.row', { name: nameOf(person) })}
-          checked={checkedOver(surveys, ({ id }) => id in person.assigned)}
-          onChange={(active) => handlers.onChange({ ...scopeOf([person], surveys), active })}
-        />
+        {nameWidth >= ROOM_FOR_A_CHECKBOX && (
+          <Checkbox
+            hideLabel
+            label={t('team.grid.row', { name: nameOf(person) })}
+            checked={checkedOver(surveys, ({ id }) => id in person.assigned)}
+            onChange={(active) => handlers.onChange({ ...scopeOf([person], surveys), active })}
+            style={styles.rowCheckbox}
+          />
+        )}
         <PersonName person={person} />
       </View>
     );
@@ -117,5 +121,6 @@ export default function Grid({ people, surveys, inView, nameWidth, surveyWidth, 
 
 const styles = StyleSheet.create({
   head: { flexGrow: 1, justifyContent: 'space-between', paddingTop: space.sm },
-  rowHead: { flexDirection: 'row', alignItems: 'center', marginStart: -space.md },
+  rowHead: { flexDirection: 'row', alignItems: 'center' },
+  rowCheckbox: { marginStart: -space.md },
 });

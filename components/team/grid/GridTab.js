@@ -8,7 +8,6 @@ import { useGridChanges } from '../../../stores/team/useGridChanges';
 import { shared } from '../../../theme';
 import Badge from '../../Badge';
 import EmptyState from '../../EmptyState';
-import ErrorNotice from '../../ErrorNotice';
 import Screen from '../../Screen';
 import Text from '../../Text';
 import RoleFilter from '../RoleFilter';
@@ -47,7 +46,6 @@ export default function GridTab({ team, surveyId, onSurvey }) {
         <RoleFilter roles={COLLECTORS} value={role} onChange={setRole} />
         <SurveyFilter surveys={team.surveys} value={surveyId} onChange={onSurvey} />
       </Toolbar>
-      <ErrorNotice error={grid.error} />
       <SurveyPages surveys={surveys} summary={summary}>
         {(page) => (
           <Grid

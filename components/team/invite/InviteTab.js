@@ -14,6 +14,7 @@ import SurveyChecklist from '../SurveyChecklist';
 import WorkProgress from '../WorkProgress';
 import ListSource from './ListSource';
 import Preview from './Preview';
+import Tally from './Tally';
 
 export default function InviteTab({ team, draft, onChange }) {
   const { t } = useTranslator();
@@ -45,8 +46,8 @@ export default function InviteTab({ team, draft, onChange }) {
     </>
   ) : (
     <>
-      <WorkProgress progress={sending.progress} />
-      <ErrorNotice error={sending.error} />
+      {sending.busy ? <WorkProgress progress={sending.progress} /> : <Tally list={list} />}
+      <ErrorNotice error={list.error ?? sending.error} />
       <Button
         icon="mail-outline"
         title={t('team.invite.send', { count: sending.progress?.total ?? list.fresh.length })}

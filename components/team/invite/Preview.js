@@ -1,19 +1,15 @@
-import { View } from 'react-native';
 import { LIMITS } from '../../../functions/engine/limits.js';
 import { useTranslator } from '../../../stores/settings';
-import { shared } from '../../../theme';
 import Badge from '../../Badge';
 import DataTable from '../../DataTable';
 import EmptyState from '../../EmptyState';
-import ErrorNotice from '../../ErrorNotice';
 import Text from '../../Text';
 import PersonName from '../PersonName';
 import { shortList } from '../shortList';
 
 /** What sending the list would do with each of its rows. */
-export default function Preview({ list: { rows, fresh, faults, ignoredColumns, error }, surveys }) {
+export default function Preview({ list: { rows, ignoredColumns }, surveys }) {
   const { t, formatNumber } = useTranslator();
-  if (error) return <ErrorNotice error={error} />;
   if (!rows.length) {
     const limits = { rows: formatNumber(LIMITS.invitationRows), days: LIMITS.invitationDays };
     return (
@@ -45,16 +41,8 @@ export default function Preview({ list: { rows, fresh, faults, ignoredColumns, e
     );
   }
 
-  const known = rows.length - fresh.length - faults.length;
   return (
     <>
-      <View role="status" style={shared.wrap}>
-        <Badge tone="success" text={t('team.invite.fresh', { number: fresh.length })} />
-        {known > 0 && <Badge text={t('team.invite.known', { number: known })} />}
-        {faults.length > 0 && (
-          <Badge tone="danger" text={t('team.invite.faults', { count: faults.length })} />
-        )}
-      </View>
       {ignoredColumns.length > 0 && (
         <Text variant="small" color="muted">
           {t('team.invite.ignored', { columns: ignoredColumns.join(', ') })}

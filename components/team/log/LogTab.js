@@ -47,9 +47,9 @@ export default function LogTab({ team }) {
             rowKey={({ id }) => id}
             onEndReached={log.older.run}
             columns={[
-              { key: 'when', title: t('team.log.when'), width: 180, grow: 0, render: when },
+              { key: 'what', title: t('team.log.what'), width: 280, render: what },
               { key: 'who', title: t('team.log.who'), width: 220, grow: 0, render: who },
-              { key: 'what', title: t('team.log.what'), width: 320, render: what },
+              { key: 'when', title: t('team.log.when'), width: 180, grow: 0, render: when },
             ]}
           />
         )}

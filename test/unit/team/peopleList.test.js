@@ -1,5 +1,6 @@
 import { utils, write } from 'xlsx';
 import { LIMITS } from '../../../functions/engine/limits.js';
+import thai from '../../../locales/th/common.json';
 import { pastedRows, readPeople, rowsOfPeople } from '../../../utils/peopleList/index.js';
 import { readSheets } from '../../../utils/spreadsheet/index.js';
 
@@ -10,7 +11,7 @@ const setting = {
     { id: 'pilot-1', title: 'Pilot' },
     { id: 'pilot-2', title: 'pilot' },
   ],
-  roleNames: { admin: 'ผู้ดูแล', designer: 'ผู้ออกแบบ', enumerator: 'พนักงาน', viewer: 'ผู้ดูข้อมูล' },
+  roleName: (role) => thai.roles[role],
   defaults: { role: 'enumerator', survey_ids: [] },
 };
 
