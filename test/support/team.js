@@ -3,11 +3,6 @@ import { assignmentDocId, memberDocId } from '../../functions/contract/ids.js';
 import { auditLogOf } from '../../functions/contract/queries/team.js';
 import { docRef, readDoc, readDocs } from '../../functions/core/database.js';
 
-export const ONE_QUESTION = {
-  languages: ['en'],
-  children: [{ type: 'text', key: 'village', label: { en: 'Village' } }],
-};
-
 export const newAddress = () => `${randomUUID()}@example.test`;
 
 /** The code of the refusal that a call ends in, or 'allowed'. */
