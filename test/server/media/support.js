@@ -36,8 +36,8 @@ export async function newMediaOrg() {
   const org = await newPhotoSurvey();
   const { org_id, survey_id } = org;
 
-  const storeOf = (account, { fetch = directMediaFetch } = {}) =>
-    mediaStoreOf(account, org_id, { fetch, getToken: () => account.id });
+  const storeOf = (account, { fetch = directMediaFetch, tempFiles } = {}) =>
+    mediaStoreOf(account, org_id, { fetch, tempFiles, getToken: () => account.id });
 
   async function newFile(
     size,
