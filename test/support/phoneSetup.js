@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { nodeNetwork } from './nodeNetwork';
 import './phoneCapture';
+import './phoneMap';
 
 Object.assign(globalThis, nodeNetwork);
 
