@@ -1,8 +1,8 @@
-// A browser gives all records 5 MB between them, so only a few small drafts are kept there.
+// All records share a few megabytes, so only a few small drafts are kept there.
 const RECORD_LENGTH = 20_000;
 const RECORD_COUNT = 20;
 
-/** Where each draft's text is: a record, or from the day that it outgrows one, a file. */
+/** Where each draft's text is: a record if that is safe, and otherwise, for good, a file. */
 export async function openDraftTexts({ files, records, folder }) {
   const prefix = `${folder}/drafts/`;
   const [keys, names] = await Promise.all([records.keys(prefix), files.list(`${folder}/drafts`)]);
@@ -10,6 +10,7 @@ export async function openDraftTexts({ files, records, folder }) {
   const inFiles = new Set(names);
 
   const fitsRecord = (id, text) =>
+    !records.areWrittenLate &&
     !inFiles.has(id) &&
     text.length <= RECORD_LENGTH &&
     (inRecords.has(id) || inRecords.size < RECORD_COUNT);

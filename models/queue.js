@@ -39,10 +39,10 @@ export async function openQueue({ records, folder, onChange }) {
           .map((entry) => put({ ...entry, ...UNTRIED })),
       ),
 
-    remove(id) {
-      entries.delete(id);
-      onChange('queue');
-      return records.remove(prefix + id);
+    remove(...ids) {
+      for (const id of ids) entries.delete(id);
+      if (ids.length) onChange('queue');
+      return Promise.all(ids.map((id) => records.remove(prefix + id)));
     },
   };
 }

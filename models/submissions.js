@@ -1,3 +1,4 @@
+import { allToTheEnd } from '../utils/allToTheEnd';
 import { skipUnreadable } from './damaged';
 import { receiptFiles } from './receipts';
 import { storedFormat } from './storedFormat';
@@ -63,9 +64,14 @@ export function submissionFiles(context, { queue, ledger, has }) {
       return record ? JSON.parse(record.answers) : null;
     },
 
-    async markSynced(record, { hash, synced_at }) {
-      await receipts.write({ ...summaryOf(record), hash, synced_at });
-      await queue.remove(record.id);
+    /** Takes a list of `{ record, receipt }`. An entry leaves the queue once its receipt is stored. */
+    async markSynced(accepted) {
+      const storedIds = [];
+      const writes = accepted.map(async ({ record, receipt: { hash, synced_at } }) => {
+        await receipts.write({ ...summaryOf(record), hash, synced_at });
+        storedIds.push(record.id);
+      });
+      await allToTheEnd(writes).finally(() => queue.remove(...storedIds));
     },
 
     /** Makes the queue agree with the files. It lists them all, so Home does not wait for it. */

@@ -3,7 +3,7 @@ import { mediaKey } from '../functions/contract/media.js';
 import { unpackDefinition } from '../functions/contract/packedDefinition.js';
 import { assignmentsOfMember, countsOfOwner } from '../functions/contract/queries/field.js';
 import { ENGINE_VERSION } from '../functions/engine/version.js';
-import { allToTheEnd } from './allToTheEnd';
+import { allToTheEnd } from '../utils/allToTheEnd';
 
 /** Marks the forms that are not among `assignedIds` as withdrawn. Their local records stay. */
 export async function withdrawForms({ forms }, assignedIds = []) {

@@ -65,12 +65,7 @@ export function outboxPass({ workspace, server, clock, isStopped, onProgress }) 
     if (!records.length || isStopped()) return;
     onProgress(Object.fromEntries(records.map((record) => [record.id, sizeOf(record.media)])));
     const outcomes = await sender.send(records);
-    const accepted = outcomes.filter(({ receipt }) => receipt);
-    await Promise.all(
-      accepted.map(({ record, receipt }) =>
-        submissions.markSynced(record, receipt).catch(keepGoing),
-      ),
-    );
+    await submissions.markSynced(outcomes.filter(({ receipt }) => receipt)).catch(keepGoing);
     onProgress({});
     for (const { record, error } of outcomes) if (error) await fail(record.id, error);
   }

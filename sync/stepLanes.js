@@ -1,4 +1,4 @@
-import { allToTheEnd } from './allToTheEnd';
+import { allToTheEnd } from '../utils/allToTheEnd';
 import { lane } from './lane';
 
 function stepPass(step, { workspace, server, isActive, shouldPause, onPart }) {

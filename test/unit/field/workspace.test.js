@@ -41,7 +41,7 @@ test('saves that pile up become one write of the last state', async () => {
   expect((await (await open()).drafts.read(draft.id)).saved).toBe('Mali');
 });
 
-test("large drafts, and many small ones, stay out of the browser's 5 MB", async () => {
+test('large drafts, and many small ones, do not fill AsyncStorage', async () => {
   const { drafts } = await open();
   const growing = newDraft('small');
   await drafts.save(growing);
@@ -77,7 +77,7 @@ test('neither opening nor listing reads each synced record', async () => {
     const draft = newDraft();
     await finalize(workspace, draft, {}, 0);
     const record = await workspace.submissions.read(draft.id);
-    await workspace.submissions.markSynced(record, { hash: record.hash, synced_at: '' });
+    await workspace.submissions.markSynced([{ record, receipt: record }]);
   }
   await workspace.submissions.list();
   calls = [];
