@@ -5,6 +5,7 @@ import { docRef, serverTime } from './database.js';
 export function audit(commit, member, action, details = {}) {
   const id = randomUUID();
   commit.create(docRef('auditLog', id), {
+    format: 1,
     id,
     org_id: member.org_id,
     actor_id: member.id,
