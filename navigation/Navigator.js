@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { memberOf, useSession } from '../stores/session';
 import { useDirection, useTranslator } from '../stores/settings';
 import { colors, fonts, isDark } from '../theme';
@@ -13,6 +14,7 @@ import { firstRouteName, isReachable } from './access';
 import { followLinks, linkingFor, startingState } from './linking';
 import RouteFrame from './RouteFrame';
 import { ROUTES } from './routes';
+import WebBackButton from './WebBackButton';
 
 const Stack = createNativeStackNavigator();
 
@@ -31,6 +33,7 @@ const THEME = {
 const SCREEN_OPTIONS = {
   headerTitleStyle: { fontFamily: fonts.bold, fontWeight: 'normal' },
   headerBackButtonDisplayMode: 'minimal',
+  ...(Platform.OS === 'web' && { headerLeft: (props) => <WebBackButton {...props} /> }),
 };
 
 function SessionStack({ session }) {

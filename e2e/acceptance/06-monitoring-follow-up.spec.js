@@ -7,6 +7,8 @@ import { expectAccessible } from '../support/accessibility.js';
 import { button, goOffline, goOnline, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
 
+const BASELINE = { 'Name of the site': 'School well', 'How many taps does it have?': '4' };
+
 test('an entity is registered and revisited offline, and reaches a colleague', async ({
   org,
   openPhone,
@@ -22,7 +24,7 @@ test('an entity is registered and revisited offline, and reaches a colleague', a
 
   await home.start();
   await button(page, 'New entity').click();
-  await fill.typeAll({ 'Name of the site': 'School well', 'How many taps does it have?': '4' });
+  await fill.typeAll(BASELINE);
   await fill.jumpTo('This visit');
   await fill.type('How many of the 4 taps work today?', '4');
   await fill.finalize();
@@ -30,10 +32,10 @@ test('an entity is registered and revisited offline, and reaches a colleague', a
 
   await home.start();
   await button(page, /^School well 1 visit/).click();
-  await expect(fill.question('Name of the site')).toBeVisible();
-  await expect(text(page, 'School well')).toBeVisible();
-  await expect(text(page, /^4$/)).toBeVisible();
-  await expect(page.getByRole('textbox')).toHaveCount(0);
+  for (const [label, typed] of Object.entries(BASELINE)) {
+    await expect(fill.field(label)).toHaveValue(typed);
+    await expect(fill.field(label)).not.toBeEditable();
+  }
   await fill.jumpTo('This visit');
   await fill.answer('How many of the 4 taps work today?', '5');
   await expect(fill.error).toContainText('It has only 4 taps.');

@@ -1,3 +1,4 @@
+import { lazy } from 'react';
 import Orgs from '../../screens/account/Orgs';
 import ResetPassword from '../../screens/account/ResetPassword';
 import SignIn from '../../screens/account/SignIn';
@@ -34,5 +35,19 @@ export default [
     title: 'common.appName',
     component: Unavailable,
     access: 'signedIn',
+  },
+  {
+    name: 'Invitation',
+    path: 'invitation',
+    title: 'joining.invitation',
+    component: lazy(() => import('../../screens/account/Invitation')),
+    access: 'anyone',
+  },
+  {
+    name: 'Join',
+    path: 'join/:code?',
+    title: 'joining.withCode',
+    component: lazy(() => import('../../screens/account/Join')),
+    access: 'anyone',
   },
 ];
