@@ -56,7 +56,8 @@ export const datePart = (dateTime) => dateTime.slice(0, 10);
 export function toDays(text) {
   const dateTime = readDateTime(text);
   if (dateTime?.zone) return (dateTime.clock - offsetOf(dateTime.zone) + deviceOffset()) / DAY;
-  return (dateTime ?? readDate(text) ?? readTime(text))?.clock / DAY;
+  // Authors also write 2026-3-1.
+  return (dateTime ?? readDate(text.replace(/-(?=\d\b)/g, '-0')) ?? readTime(text))?.clock / DAY;
 }
 
 export const fromDays = (days) => writeDateTime(Math.round(days * DAY), deviceOffset());

@@ -1,4 +1,5 @@
-const ANSWERS = {
+/** What an enumerator can be told. */
+export const ANSWERS = {
   required: 'This question needs an answer.',
   not_a_number: 'Enter a number, such as 12 or 2.5, with no thousands separators.',
   not_whole: 'Enter a whole number, such as 12, with no thousands separators.',
@@ -92,6 +93,7 @@ const WARNINGS = {
   missing_choice_translation: 'Some choices, rows or columns lack a translation: %{languages}.',
   unknown_choice: '“%{value}” is not a choice of “%{key}”.',
   unknown_column: 'The choices have no column “%{column}”, so the filter reads it as empty.',
+  count_of_choices: 'count() counts repeats. For the number of choices made, use count-selected().',
   bad_default: 'The default does not fit this question, so it is left out.',
 };
 

@@ -66,13 +66,12 @@ export const reportBadField = (build, key, field) =>
 export function checkFields(build, item, key, hasChildren) {
   for (const field in item) {
     const value = item[field];
-    const isRight =
-      field === 'children'
-        ? Array.isArray(value) && (hasChildren || value.length === 0)
-        : isMissing(value) || holdsItsKind(build, key, field, value);
-    if (!isRight) reportBadField(build, key, field);
+    if (field !== 'children' && !isMissing(value) && !holdsItsKind(build, key, field, value))
+      reportBadField(build, key, field);
   }
-  if (hasChildren && !('children' in item)) reportBadField(build, key, 'children');
+  const { children = null } = item;
+  const isEmpty = children === null || (Array.isArray(children) && children.length === 0);
+  if (hasChildren ? !Array.isArray(children) : !isEmpty) reportBadField(build, key, 'children');
 }
 
 const isLanguage = (code) => isText(code) && code !== '' && code.length <= LIMITS.nameLength;

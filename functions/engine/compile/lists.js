@@ -9,7 +9,7 @@ function isChoice(build, choice, key, field) {
   if (!isRecord(choice)) return false;
   for (const column in choice) {
     const cell = choice[column];
-    if (cell === null || cell === undefined) continue;
+    if (!cell) continue;
     if (column === 'label' ? !isTexts(build, cell, key, field) : typeof cell === 'object')
       return false;
   }

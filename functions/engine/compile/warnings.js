@@ -1,6 +1,7 @@
 import { isComputedDefault, TEXT_FIELDS } from '../definition/fields.js';
 import { hasWords } from '../definition/translate.js';
 import { toText } from '../expression/convert.js';
+import { OWN_COLUMNS } from '../expression/read.js';
 import { Flaw } from '../Flaw.js';
 import { isMissing, isText } from '../json.js';
 import { memoize } from '../memoize.js';
@@ -8,8 +9,6 @@ import { fitResult } from '../types/values.js';
 import { buildForm } from './compileForm.js';
 import { areLanguages } from './fields.js';
 import { EXPRESSIONS } from './nodes.js';
-
-const OWN_COLUMNS = ['value', 'name', 'label'];
 
 /** The languages that lack one of the texts. A text in no language is absent, not untranslated. */
 function languagesLacking(texts, languages) {
@@ -37,12 +36,19 @@ function checkWording({ question, type, list, columns }, { languages, lackingIn 
   }
 }
 
+const targetOf = (part, node) => (part.kind === 'self' ? node : part.target);
+
+function isOneSelection(part, node) {
+  const target = targetOf(part, node);
+  return target?.type?.takesSeveral && node.level.chain.includes(target.level);
+}
+
 /** Where a part tests a question with choices for a fixed value: that question and value. */
 function choiceTest({ kind, name, operators, args }, node) {
   const isSelected = kind === 'call' && name === 'selected';
   if (!isSelected && !(kind === 'operation' && ['=', '!='].includes(operators[0]))) return null;
   const [tested, fixed] = args[0].kind === 'literal' && !isSelected ? [args[1], args[0]] : args;
-  const target = tested.kind === 'self' ? node : tested.target;
+  const target = targetOf(tested, node);
   if (!target?.list || fixed.kind !== 'literal' || fixed.value === '') return null;
   return { target, value: isSelected ? toText(fixed.value).trim() : fixed.value, tested };
 }
@@ -58,6 +64,8 @@ function checkLogic(node, { columnsIn }, warn) {
       const { target, value, tested } = choiceTest(part, node) ?? {};
       if (target && !isAmongChoices(target, value))
         warn(field, 'unknown_choice', { key: target.key, value }, { position: tested.position });
+      if (part.kind === 'call' && part.name === 'count' && isOneSelection(part.args[0], node))
+        warn(field, 'count_of_choices', {}, { position: part.position });
       if (part.kind === 'column' && node.list && !columnsIn(node.list).has(part.name))
         warn(field, 'unknown_column', { column: part.name }, { position: part.position });
     }
@@ -84,13 +92,17 @@ export function formWarnings(definition) {
     columnsIn: memoize(({ choices }) => new Set([...OWN_COLUMNS, ...choices.flatMap(Object.keys)])),
   };
   const faulty = new Set(problems.map(({ key }) => key));
-  const warnings = [];
+  // By its words, so that a slip which an expression repeats is told once.
+  const warnings = new Map();
   for (const [key, node] of byKey) {
     if (node.columns && faulty.has(key)) continue;
-    const warn = (field, ...flaw) => warnings.push({ key, field, ...new Flaw(...flaw).describe() });
+    const warn = (field, ...flaw) => {
+      const warning = { key, field, ...new Flaw(...flaw).describe() };
+      warnings.set(`${key} ${field} ${warning.message}`, warning);
+    };
     checkWording(node, facts, warn);
     checkLogic(node, facts, warn);
     checkDefault(node, warn);
   }
-  return warnings;
+  return [...warnings.values()];
 }

@@ -10,6 +10,7 @@ const CONVERTERS = {
   boolean: toBoolean,
   value: toScalar,
   list: toList,
+  any: (operand) => operand,
 };
 
 function call(tree, cell) {

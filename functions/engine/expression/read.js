@@ -54,6 +54,9 @@ export function positionOf({ node, scope }, levels) {
 
 export const readLastSaved = (node, state) => recall({ node, scope: state.root }, 'last') ?? '';
 
+/** The columns that every choice has. */
+export const OWN_COLUMNS = ['value', 'name', 'label'];
+
 /** A column of a choice, as text. XLSForm calls the value `name`. */
 export function readColumn(choice, name, state) {
   const cell = choice[name];

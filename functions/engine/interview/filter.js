@@ -1,5 +1,6 @@
 // Runs a choice filter over a list, through an index where the filter allows one.
 import { evaluate, holds } from '../expression/evaluate.js';
+import { OWN_COLUMNS } from '../expression/read.js';
 
 function readsColumn({ kind, args = [] }) {
   for (const arg of args) if (readsColumn(arg)) return true;
@@ -28,22 +29,35 @@ function equalPositions({ operators, args }, list) {
   return isLookup && isExact ? list.positionsOf(column.name, wanted) : null;
 }
 
+const unionOf = (found) => [...new Set(found.flat())].sort((a, b) => a - b);
+
+/** Tests `selected(${districts}, district)` once for each district, not for each village. */
+function selectedPositions(test, cell) {
+  const { list } = cell.node;
+  const [chosen, column] = test.args;
+  const isShared = column.kind === 'column' && !OWN_COLUMNS.includes(column.name);
+  if (chosen.kind !== 'literal' || !isShared) return null;
+  const groups = [...list.indexOf(column.name).values()];
+  return unionOf(groups.filter(([first]) => holds(test, { ...cell, choice: list.choices[first] })));
+}
+
 /** Positions, in order, among which are all that pass the test. Null stands for the whole list. */
-function candidates(test, list) {
-  if (test.kind === 'operation') return equalPositions(test, list);
+function candidates(test, cell) {
+  if (test.kind === 'operation') return equalPositions(test, cell.node.list);
+  if (test.kind === 'call' && test.name === 'selected') return selectedPositions(test, cell);
   if (test.kind === 'literal') return holds(test) ? null : [];
   if (test.kind !== 'and' && test.kind !== 'or') return null;
 
   const found = [];
-  for (const arg of test.args) found.push(candidates(arg, list));
+  for (const arg of test.args) found.push(candidates(arg, cell));
   if (test.kind === 'and')
     return found.filter(Boolean).sort((a, b) => a.length - b.length)[0] ?? null;
-  return found.includes(null) ? null : [...new Set(found.flat())].sort((a, b) => a - b);
+  return found.includes(null) ? null : unionOf(found);
 }
 
 export function choicesMatching(test, { node, scope }) {
   const { choices } = node.list;
-  const positions = candidates(test, node.list);
+  const positions = candidates(test, { node, scope });
   const likely = positions ? positions.map((position) => choices[position]) : choices;
   if (positions && test.kind === 'operation') return likely;
   return likely.filter((choice) => holds(test, { node, scope, choice }));

@@ -15,6 +15,8 @@ export const unlessFlawed = (parsed) =>
 
 /** A result or a fixed default as the question's value. One that does not fit is a blank. */
 export function fitResult(asked, result) {
+  // It would name a file that the device does not have, and the record could never be sent.
+  if (asked.type.isMedia) return null;
   const raw = typeof result === 'object' ? result : asked.type.fromResult(result);
   return unlessFlawed(parseEntry(asked, raw));
 }

@@ -7,6 +7,7 @@ import {
   fill,
   formOf,
   offered,
+  range,
   repeat,
   start,
 } from './support/forms.js';
@@ -32,6 +33,7 @@ test.each([
   ["name = 'other' or district = current()/../d", 'text', '1', ['v1', 'other']],
   ["district = ${d} and value != 'v1'", 'integer', '1', ['v3']],
   ['selected(${d}, name)', 'text', 'v3 v2', ['v2', 'v3']],
+  ['selected(${d}, district)', 'text', '01 1', ['v1', 'v3']],
   ['district > ${d}', 'integer', '1', ['v2']],
   ['label = ${d}', 'text', 'The v2', ['v2']],
   ['constructor = ${d}', 'text', '1', []],
@@ -64,6 +66,12 @@ test('multi and rank keep what is still offered, and a rank must cover the offer
       type === 'rank' ? 'rank_incomplete' : null,
     );
   }
+});
+
+test('a rank can order a long list', () => {
+  const values = range(200).map(String).reverse();
+  const interview = fill(cascade('rank', '', 'text', choices(...range(200))), { v: values });
+  expect(interview.valueAt(['v'])).toEqual(values);
 });
 
 test('an unchanged offer is the same array', () => {

@@ -6,6 +6,7 @@ import {
   choices,
   formOf,
   group,
+  photo,
   problemsOf,
   range,
   repeat,
@@ -153,6 +154,8 @@ test('warnings point at likely slips, and do not block', () => {
       pick('c', { relevant: "'yes' = ${fine}", constraint: 'selected(., 1)' }),
       pick('d', { choice_filter: "name = '01' and region = 1", default: '02' }),
       ask('text', 'e', { label: {} }),
+      pick('f', { type: 'multi', constraint: 'count(.) < 3' }),
+      ask('image', 'g', { label, default: photo('p') }),
     ],
     { languages: ['en', 'th'] },
   );
@@ -165,5 +168,7 @@ test('warnings point at likely slips, and do not block', () => {
     'd choice_filter unknown_column',
     'd default bad_default',
     'e label missing_label',
+    'f constraint count_of_choices',
+    'g default bad_default',
   ]);
 });

@@ -23,7 +23,7 @@ function indexedRepeat({ scope }, call, question, ...pairs) {
 }
 
 export default {
-  count: define('list', (list) => list.length),
+  count: define('any', (any) => (Array.isArray(any) ? any.length : Number(any !== ''))),
   'count-non-empty': define('list', (list) => list.filter((member) => member !== '').length),
   sum: overNumbers((a, b) => a + b, 0),
   min: overNumbers(Math.min, NaN),

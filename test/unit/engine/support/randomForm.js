@@ -56,6 +56,8 @@ function randomExpression(pick, known, depth = 2) {
 }
 
 function randomFilter(pick, known) {
+  if (pick([false, false, false, true]))
+    return ['selected', randomOperand(pick, known), ['column', pick(['third', 'value'])]];
   const term = () => [
     pick(['=', '=', '!=', '<']),
     ['column', pick(['half', 'third', 'value'])],
