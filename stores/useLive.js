@@ -1,17 +1,31 @@
 import { useCallback } from 'react';
-import { watchDoc, watchDocs } from '../sync/database';
+import { memberDocId } from '../functions/contract/ids.js';
+import { readDoc, watchDoc, watchDocs } from '../sync/database';
+import { getSession } from './session';
 import { useSubscription } from './useLoad';
+
+// Once it denies a listener, the emulator holds back the others' news until the next read. That
+// news is the new role or the removal that caused the denial.
+const catchingUp = (onError) => (error) => {
+  onError(error);
+  const session = getSession();
+  if (error.code === 'denied' && session?.org_id)
+    readDoc('members', memberDocId(session.org_id, session.user.id)).catch(onError);
+};
 
 /** A Firestore document, kept current, as `{ data, error, loading, retry }`. */
 export function useLiveDoc(collection, id) {
   return useSubscription(
-    useCallback((onData, onError) => watchDoc(collection, id, onData, onError), [collection, id]),
+    useCallback(
+      (onData, onError) => watchDoc(collection, id, onData, catchingUp(onError)),
+      [collection, id],
+    ),
   );
 }
 
 /** The same for the documents of a query, which must be memoized. */
 export function useLiveDocs(query) {
   return useSubscription(
-    useCallback((onData, onError) => watchDocs(query, onData, onError), [query]),
+    useCallback((onData, onError) => watchDocs(query, onData, catchingUp(onError)), [query]),
   );
 }
