@@ -81,7 +81,10 @@ test('after any edits the engine agrees with the oracle, and reopening changes n
       if (pick([false, false, false, false, true])) interview = reopened;
       const isEditable = ({ node }) =>
         ENTRIES[node.type] || (node.type === 'repeat' && !node.repeat_count);
-      editBoth(pick, interview, pick(cells.filter(isEditable)));
+      const editable = cells.filter(isEditable);
+      // Questions soon outnumber repeats, whose edits move the most.
+      const repeats = editable.filter(({ node }) => node.children);
+      editBoth(pick, interview, pick(pick([editable, editable, repeats])) ?? pick(editable));
     }
     expect(interview.reopen().finalize()).toEqual(interview.finalize());
   };

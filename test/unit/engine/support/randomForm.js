@@ -30,9 +30,9 @@ export const repeatsAround = ({ parent }) =>
   parent ? [...repeatsAround(parent), ...(parent.type === 'repeat' ? [parent] : [])] : [];
 
 function randomOperand(pick, known) {
+  if (pick(range(8)) === 0) return ['position'];
   const node = pick(known.filter(({ type }) => type !== 'group'));
-  if (!node || pick([true, false, false, false]))
-    return pick([...[0, 1, 2, '', '1', 'x'].map((value) => ['literal', value]), ['position']]);
+  if (!node || pick([true, false, false, false])) return ['literal', pick([0, 1, 2, '', '1', 'x'])];
   if (node.type === 'repeat') return ['count', ['read', node]];
   const read = ['read', node];
   const repeat = pick(repeatsAround(node));
