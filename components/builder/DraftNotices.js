@@ -1,48 +1,33 @@
 import { useEditor, useEditorState } from '../../stores/builder/useEditor';
-import { compare, useComparison } from '../../stores/versions';
+import { useTranslator } from '../../stores/settings';
+import { compare } from '../../stores/versions';
 import ErrorNotice from '../ErrorNotice';
-import Loaded from '../Loaded';
-import ChangeList from '../versions/ChangeList';
+import NewerVersion from './NewerVersion';
+import RivalDialog from './RivalDialog';
 import RivalNotice from './RivalNotice';
 
-function ChangesToReach({ definition }) {
+function OtherDraft({ conflict, onClose }) {
+  const { t } = useTranslator();
+  const { saver } = useEditor();
   const mine = useEditorState(({ draft }) => draft.definition);
-  return <ChangeList comparison={compare(mine, definition)} />;
-}
-
-function NewerVersion({ survey, base_version, publishing, refusal }) {
-  const editor = useEditor();
-  const version = survey.current_version;
-  const theirs = useComparison(survey.id, base_version, version);
-
-  function choose({ keepMine }) {
-    if (!keepMine)
-      return editor.replaceDraft({ definition: theirs.data.after, base_version: version });
-    editor.rebase(base_version, version);
-    return publishing.run();
-  }
-
+  const resolve = (keepMine) => () => saver.resolve(conflict, { keepMine });
   return (
-    <Loaded state={theirs}>
-      {(comparison) => (
-        <RivalNotice
-          words="newerVersion"
-          params={{ version, name: comparison.author }}
-          cause={refusal}
-          onChoose={choose}
-        >
-          <ChangeList comparison={comparison} />
-        </RivalNotice>
-      )}
-    </Loaded>
+    <RivalDialog
+      words="otherDraft"
+      text={`${t('builder.otherDraft.notice')} ${t('builder.otherDraft.body')}`}
+      comparison={compare(mine, conflict.theirs.definition)}
+      choices={{ theirs: resolve(false), mine: resolve(true) }}
+      onClose={onClose}
+    />
   );
 }
 
 /** Whatever keeps the draft from being saved or published. */
 export default function DraftNotices({ publishing }) {
+  const { t } = useTranslator();
   const { saver } = useEditor();
   const survey = useEditorState((state) => state.survey);
-  const base_version = useEditorState(({ draft }) => draft.base_version);
+  const baseVersion = useEditorState(({ draft }) => draft.base_version);
   const saveError = useEditorState(({ saving }) => saving.error);
   const conflict = useEditorState(({ saving }) => saving.conflict);
   const refusal = publishing.error?.code === 'published_meanwhile' ? publishing.error : null;
@@ -51,16 +36,12 @@ export default function DraftNotices({ publishing }) {
       <ErrorNotice error={saveError} onRetry={saver.saveNow} />
       <ErrorNotice error={refusal ? null : publishing.error} />
       {conflict && (
-        <RivalNotice
-          words="otherDraft"
-          cause={conflict}
-          onChoose={(choice) => saver.resolve(conflict, choice)}
-        >
-          <ChangesToReach definition={conflict.theirs.definition} />
+        <RivalNotice text={t('builder.otherDraft.notice')} cause={conflict}>
+          {(onClose) => <OtherDraft conflict={conflict} onClose={onClose} />}
         </RivalNotice>
       )}
-      {base_version < survey.current_version && !publishing.busy && (
-        <NewerVersion {...{ survey, base_version, publishing, refusal }} />
+      {baseVersion < survey.current_version && !publishing.busy && (
+        <NewerVersion {...{ survey, baseVersion, refusal }} onPublish={publishing.run} />
       )}
     </>
   );

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { OPTION_VIEWS } from '../../questions/optionViews';
 import { selectedIn } from '../../stores/builder/editor';
 import { fieldsOf } from '../../stores/builder/kinds';
 import { useEditor, useEditorState } from '../../stores/builder/useEditor';
 import { useTranslator } from '../../stores/settings';
-import { shared } from '../../theme';
+import { shared, space } from '../../theme';
 import ExpressionField from './ExpressionField';
 import FlagField from './FlagField';
 import Identity from './Identity';
@@ -56,13 +56,14 @@ export default function NodeFields({ kind }) {
   const has = (field) => fields.includes(field);
   const Options = OPTION_VIEWS[kind];
   const more = [
+    has('hint') && <TranslatedField key="hint" field="hint" />,
+    has('guidance_hint') && <TranslatedField key="guidance" field="guidance_hint" />,
     has('default') && (
       <ExpressionField key="default" field="default" hint={t('builder.defaultHint')} />
     ),
     has('calculation') && kind !== 'calculate' && (
       <ExpressionField key="calculation" field="calculation" />
     ),
-    has('guidance_hint') && <TranslatedField key="guidance" field="guidance_hint" />,
     has('appearance') && <ValueField key="appearance" field="appearance" />,
   ];
 
@@ -71,8 +72,7 @@ export default function NodeFields({ kind }) {
       <View style={shared.stack}>
         <TranslatedField field="label" />
         <Identity kind={kind} />
-        {has('hint') && <TranslatedField field="hint" />}
-        <View>
+        <View style={styles.flags}>
           {['required', 'read_only', 'baseline', 'one_page'].filter(has).map((field) => (
             <FlagField key={field} field={field} />
           ))}
@@ -88,3 +88,7 @@ export default function NodeFields({ kind }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  flags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
+});

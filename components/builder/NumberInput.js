@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { TYPES } from '../../functions/engine/index.js';
 import CodeInput from './CodeInput';
 
 /** Reports a number, or else the text as typed, which the engine then names as a problem. */
@@ -6,7 +7,8 @@ export default function NumberInput({ value, onChange, ...props }) {
   const [typed, setTyped] = useState(null);
 
   function change(text) {
-    const parsed = /^\s*-?(\d+\.?\d*|\.\d+)\s*$/.test(text) ? Number(text) : text.trim();
+    const number = TYPES.decimal.parse(text);
+    const parsed = typeof number === 'number' ? number : text.trim();
     setTyped({ text, parsed });
     onChange(parsed);
   }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { choicesOf } from '../../functions/engine/index.js';
+import { Flaw } from '../../functions/engine/Flaw.js';
+import { choicesOf, TYPES } from '../../functions/engine/index.js';
 import { operatorsFor, takesValue } from '../../stores/builder/conditions';
 import { MEASURES } from '../../stores/builder/kinds';
 import { useTranslator } from '../../stores/settings';
@@ -9,6 +10,7 @@ import Select from '../Select';
 import CodeInput from './CodeInput';
 import { EXAMPLES, labelIn } from './names';
 import NumberInput from './NumberInput';
+import { describeFinding } from './useFinding';
 
 const MOST_OPTIONS = 500;
 
@@ -26,6 +28,7 @@ const including = (options, value, label = String(value)) =>
     : [{ value, label }, ...options];
 
 function RuleValue({ definition, question, value, onChange, ...props }) {
+  const { t } = useTranslator();
   const choices = choicesOf(definition, question);
   if (choices.length > 0 && choices.length <= MOST_OPTIONS) {
     const options = choices.map((choice) => ({
@@ -37,14 +40,17 @@ function RuleValue({ definition, question, value, onChange, ...props }) {
     );
   }
   const measure = MEASURES[question.type];
+  // A value that no answer can have would make a rule that silently never holds.
+  const flaw = measure && measure !== 'count' && value !== '' && TYPES[question.type].parse(value);
+  const input = { ...props, error: flaw instanceof Flaw && describeFinding(t, flaw) };
   if (measure === 'number' || question.type === 'calculate')
-    return <NumberInput value={value} onChange={onChange} {...props} />;
+    return <NumberInput value={value} onChange={onChange} {...input} />;
   return (
     <CodeInput
       value={String(value)}
       placeholder={EXAMPLES[measure]}
       onChangeText={onChange}
-      {...props}
+      {...input}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { translate } from '../../functions/engine/index.js';
 import { QUESTION_TYPES } from '../../questions/registry';
+import { plainText } from '../../utils/markdown';
 
 const CONTAINER_ICONS = { section: 'albums-outline', group: 'folder-outline', repeat: 'repeat' };
 
@@ -10,7 +11,8 @@ export const iconOfKind = (kind) => CONTAINER_ICONS[kind] ?? QUESTION_TYPES[kind
 export const nameOfField = (t, field) => t(`builder.fields.${field}`, { defaultValue: field });
 
 /** The label of a node or a choice in the form's first language. */
-export const labelIn = ({ languages }, { label }) => translate(label, languages[0], languages);
+export const labelIn = ({ languages }, { label }) =>
+  plainText([{ text: translate(label, languages[0], languages) }]);
 
 /** How a definition writes each kind of moment. */
 export const EXAMPLES = {

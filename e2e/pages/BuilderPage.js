@@ -38,9 +38,10 @@ export class BuilderPage {
     await this.type(textByLabel);
   }
 
-  async pasteChoices(pasted) {
+  async replaceChoices(pasted) {
     await this.press('Paste choices');
     await this.type({ 'One choice a line': pasted });
+    await this.dialog.getByRole('checkbox', { name: 'Replace the present choices' }).click();
     await this.press(/^Use \d/);
   }
 
