@@ -4,13 +4,13 @@ import { findLanguage } from './languageTable.js';
 
 const VALUE_HEADING = /^(value|name)$/i;
 const LABEL_HEADING = /^label(?:\s*:+\s*|\s+|$)(.*)$/i;
-const HEADING_LINE = /^(?=.*\b(?:value|name)\b)(?=.*\blabel\b).*?([,;])/im;
+const HEADING_LINE = /^(?=.*\b(?:value|name)\b)(?=.*\blabel\b).*?([\t,;])/im;
 
 const isHeadingRow = (cells) =>
   [VALUE_HEADING, LABEL_HEADING].every((heading) => cells.some((cell) => heading.test(cell)));
 
 // Commas are common inside labels, so they part cells only under a heading row that has them.
-const delimiterOf = (text) => (text.includes('\t') ? '\t' : HEADING_LINE.exec(text)?.[1]);
+const delimiterOf = (text) => HEADING_LINE.exec(text)?.[1] ?? /\t/.exec(text)?.[0];
 
 function rowsOf(text) {
   const delimiter = delimiterOf(text);

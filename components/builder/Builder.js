@@ -7,6 +7,7 @@ import { colors, shared } from '../../theme';
 import Tabs from '../Tabs';
 import MeaningDialog from '../versions/MeaningDialog';
 import PreviewPane from '../versions/PreviewPane';
+import AsideWhileTyping from './AsideWhileTyping';
 import DraftNotices from './DraftNotices';
 import PropertyPane from './PropertyPane';
 import ReviewPane from './ReviewPane';
@@ -34,7 +35,9 @@ function Panes() {
   const tabs = stacked.map((value) => ({ value, label: t(`builder.panes.${value}`) }));
   return (
     <>
-      {front && <Tabs tabs={tabs} value={front} onChange={editor.showPane} />}
+      <AsideWhileTyping>
+        {front && <Tabs tabs={tabs} value={front} onChange={editor.showPane} />}
+      </AsideWhileTyping>
       <View style={styles.panes}>
         <View style={look('tree')}>
           <TreePane />
@@ -71,7 +74,9 @@ export default function Builder({ surveyId }) {
         />
       )}
       <View onKeyDown={undoOnKey} style={previewed ? styles.hidden : styles.builder}>
-        <Toolbar publishing={publishing} onPreview={() => setPreviewed(soundDraft(editor))} />
+        <AsideWhileTyping>
+          <Toolbar publishing={publishing} onPreview={() => setPreviewed(soundDraft(editor))} />
+        </AsideWhileTyping>
         <DraftNotices publishing={publishing} />
         <Panes />
         <MeaningDialog publishing={publishing} />

@@ -6,6 +6,7 @@ import { useTranslator } from '../../stores/settings';
 import { colors, shared, space, TOUCH_TARGET } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
+import AsideWhileTyping from './AsideWhileTyping';
 import FormSettings from './FormSettings';
 import { iconOfKind, nameOfKind } from './names';
 import NodeActions from './NodeActions';
@@ -19,13 +20,15 @@ export default function PropertyPane() {
   const visit = useEditorState((state) => state.visit);
   return (
     <>
-      <View style={[shared.row, styles.bar]}>
-        <Icon name={kind ? iconOfKind(kind) : 'options-outline'} />
-        <Text variant="strong" numberOfLines={2} style={shared.fill}>
-          {kind ? nameOfKind(t, kind) : t('builder.formSettings')}
-        </Text>
-        {kind && <NodeActions />}
-      </View>
+      <AsideWhileTyping>
+        <View style={[shared.row, styles.bar]}>
+          <Icon name={kind ? iconOfKind(kind) : 'options-outline'} />
+          <Text variant="strong" numberOfLines={2} style={shared.fill}>
+            {kind ? nameOfKind(t, kind) : t('builder.formSettings')}
+          </Text>
+          {kind && <NodeActions />}
+        </View>
+      </AsideWhileTyping>
       <Pane key={visit}>{kind ? <NodeFields kind={kind} /> : <FormSettings />}</Pane>
     </>
   );

@@ -14,7 +14,7 @@ export default function OptionRow({ icon, name, description, onPress, style }) {
       style={({ pressed }) => [shared.row, styles.row, style, pressed && shared.pressed]}
     >
       <Icon name={icon} size={28} />
-      <View style={shared.fill}>
+      <View style={styles.words}>
         <Text variant="strong">{name}</Text>
         <Text variant="small" color="muted">
           {description}
@@ -26,4 +26,5 @@ export default function OptionRow({ icon, name, description, onPress, style }) {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, gap: space.md, padding: space.sm, borderRadius: RADIUS },
+  words: { flex: 1, alignItems: 'flex-start' },
 });

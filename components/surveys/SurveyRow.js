@@ -6,6 +6,7 @@ import { shared, space } from '../../theme';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Text from '../Text';
+import { useIsWide } from '../useIsWide';
 import SurveyStatusBadge from './SurveyStatusBadge';
 
 function ResponseCount({ survey }) {
@@ -20,6 +21,7 @@ function ResponseCount({ survey }) {
 export default function SurveyRow({ survey, onMore }) {
   const { t, formatDay } = useTranslator();
   const navigation = useNavigation();
+  const wide = useIsWide();
   const { id, title, status, current_version: version } = survey;
   const facts = [
     version > 0 && t('surveys.version', { version }),
@@ -41,15 +43,17 @@ export default function SurveyRow({ survey, onMore }) {
             {facts.filter(Boolean).join(' · ')}
           </Text>
         </View>
-        <View style={styles.status}>
+        <View style={wide && styles.status}>
           <SurveyStatusBadge status={status} />
         </View>
-        <View style={styles.count}>
+        <View style={wide && styles.count}>
           <ResponseCount survey={survey} />
         </View>
-        <Text variant="strong" color="link">
-          {t('common.open')}
-        </Text>
+        {wide && (
+          <Text variant="strong" color="link">
+            {t('common.open')}
+          </Text>
+        )}
       </Pressable>
       {onMore && (
         <IconButton

@@ -1,12 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { deviceDraft } from '../../../models/formDraft';
 import { readDocs } from '../../../sync/database';
 import { surveysOf } from '../../../functions/contract/queries/surveys.js';
+// Loaded ahead, since compiling it on demand would use up the time of a step.
+import '../../../screens/dashboard/FormBuilder';
 import { readVersion } from '../../../stores/versions';
 import { launchApp, newFieldTeam, press, signIn, type } from '../../support/phoneApp';
+
+const KEYBOARD = { endCoordinates: { screenY: 380, height: 260 } };
 
 const openTab = async (name) => fireEvent.press(await screen.findByRole('tab', { name }));
 
@@ -14,8 +18,11 @@ async function addQuestion(typeName, key, label) {
   await openTab('Questions');
   await press('Add');
   await press(typeName);
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD));
+  expect(screen.queryByText('Publish')).toBeNull();
   await type('Key', key);
   await type('Label (English)', label);
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', KEYBOARD));
 }
 
 test('an author builds, reorders, previews and publishes a form on a phone', async () => {
