@@ -7,9 +7,12 @@ const format = storedFormat(1);
 /** A designer's draft of a form on this device: `{ definition, base_version, copy, count, sent }`. */
 export function deviceDraft({ org_id, survey_id, owner_id }) {
   const path = `form-drafts/${owner_id}/${org_id}/${survey_id}.json`;
+  // Each save first reads the file, which is nearly always the last one written here.
+  let written = {};
 
   async function read() {
     const text = await files.readText(path);
+    if (text === written.text) return written.record;
     try {
       return format.parse(text);
     } catch (error) {
@@ -26,7 +29,8 @@ export function deviceDraft({ org_id, survey_id, owner_id }) {
   const change = (update) =>
     exclusively(path, async () => {
       const record = update(await read());
-      await files.write(path, format.stringify(record));
+      written = { record, text: format.stringify(record) };
+      await files.write(path, written.text);
       return record;
     });
 

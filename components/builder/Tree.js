@@ -1,5 +1,5 @@
 import { useLocale } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { visibleRows } from '../../stores/builder/treeRows';
@@ -25,15 +25,12 @@ function DropMarks({ drag: { node, y, lineY, depth } }) {
   );
 }
 
-/** The form's sections, groups and questions. Only the rows in view are drawn. */
-export default function Tree() {
+const Rows = memo(function Rows({ nodes, visit }) {
   const { t } = useTranslator();
   const editor = useEditor();
-  const children = useDefinition('children');
   const collapsed = useEditorState((state) => state.collapsed);
-  const visit = useEditorState((state) => state.visit);
   const problems = useEditorState(({ findings }) => findings.problems);
-  const rows = useMemo(() => visibleRows({ children }, collapsed), [children, collapsed]);
+  const rows = useMemo(() => visibleRows({ children: nodes }, collapsed), [nodes, collapsed]);
   const troubled = useMemo(() => new Set(problems.map(({ key }) => key)), [problems]);
 
   const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(useWindowDimensions().fontScale, 1));
@@ -82,6 +79,13 @@ export default function Tree() {
       </GestureDetector>
     </GestureHandlerRootView>
   );
+});
+
+/** The form's sections, groups and questions. A keystroke shows in its field before it does here. */
+export default function Tree() {
+  const nodes = useDeferredValue(useDefinition('children'));
+  const visit = useDeferredValue(useEditorState((state) => state.visit));
+  return <Rows nodes={nodes} visit={visit} />;
 }
 
 const styles = StyleSheet.create({

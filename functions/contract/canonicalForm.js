@@ -1,4 +1,4 @@
-import { isRecord } from '../engine/json.js';
+import { isRecord, own } from '../engine/json.js';
 
 /** Whether a field of a definition means the same when it is left out. */
 export const isUnset = (value) =>
@@ -14,4 +14,14 @@ export function canonicalText(value) {
   return `{${fields.sort().map((field) => `${JSON.stringify(field)}:${canonicalText(value[field])}`)}}`;
 }
 
-export const isSame = (a, b) => a === b || canonicalText(a) === canonicalText(b);
+/** Whether two values have one canonical text, found without writing it. */
+export function isSame(a, b) {
+  if (a === b) return true;
+  if (Array.isArray(a) && Array.isArray(b))
+    return a.length === b.length && a.every((item, at) => isSame(item, b[at]));
+  if (!isRecord(a) || !isRecord(b)) return isUnset(a) && isUnset(b);
+  return (
+    Object.keys(a).every((field) => isSame(a[field], own(b, field))) &&
+    Object.keys(b).every((field) => Object.hasOwn(a, field) || isUnset(b[field]))
+  );
+}

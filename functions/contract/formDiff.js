@@ -78,7 +78,7 @@ export function diffForms(older, newer) {
   function nodeChanges(key, node) {
     const old = was.get(key)?.node;
     if (!old) return [{ kind: 'added' }];
-    const changes = old === node ? [] : fieldChanges(old, node);
+    const changes = isSame(old, node) ? [] : fieldChanges(old, node);
     if (kindOf(old) !== kindOf(node) && !retyped.has(key))
       changes.unshift({ kind: 'type', from: kindOf(old), to: kindOf(node) });
     return moved.has(key) ? [{ kind: 'moved' }, ...changes] : changes;

@@ -4,7 +4,8 @@ import { DraftConflict } from '../../sync/draftKeeper';
 import { useConnection } from '../connection';
 import { reportError } from '../feedback';
 
-const DEVICE_DELAY_MS = 150;
+const DEVICE_PAUSE_MS = 150;
+const DEVICE_LONGEST_WAIT_MS = 1000;
 const SERVER_DELAY_MS = 1000;
 const SERVER_RETRY_MS = 15_000;
 
@@ -48,8 +49,8 @@ export function autosave({ store, replaceDraft }, keeper) {
   }
 
   function toDevice() {
-    clearTimeout(timers.device);
-    timers.device = null;
+    [timers.pause, timers.longest].forEach((timer) => clearTimeout(timer));
+    timers.longest = null;
     return attempt('device', async () => {
       const { draft } = store.getState();
       if (draft !== saved) await keeper.save(draft);
@@ -64,7 +65,9 @@ export function autosave({ store, replaceDraft }, keeper) {
   const stopWatchingNetwork = useConnection.subscribe(toServer);
   const stopWatchingEdits = store.subscribe(({ draft }, before) => {
     if (draft === before.draft) return;
-    timers.device ??= setTimeout(toDevice, DEVICE_DELAY_MS);
+    [timers.pause, timers.server].forEach((timer) => clearTimeout(timer));
+    timers.pause = setTimeout(toDevice, DEVICE_PAUSE_MS);
+    timers.longest ??= setTimeout(toDevice, DEVICE_LONGEST_WAIT_MS);
     report();
   });
   report();

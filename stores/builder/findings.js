@@ -21,19 +21,26 @@ function problemsIn(definition) {
 
 /**
  * Keeps the editor's `findings`, `{ definition, problems, warnings }`, in step with its draft
- * whenever typing pauses. `check` does so at once.
+ * whenever typing pauses. `check` finds the problems at once.
  */
 export function watchFindings({ store }) {
   let timer;
 
+  function warn() {
+    const { findings, survey } = store.getState();
+    const { definition } = findings;
+    const warnings = [...monitoringWarnings(definition, survey), ...formWarnings(definition)];
+    store.setState({ findings: { ...findings, warnings } });
+  }
+
   function check() {
     clearTimeout(timer);
-    const { draft, survey, findings } = store.getState();
+    const { draft, findings = { warnings: [] } } = store.getState();
     const { definition } = draft;
-    if (findings?.definition === definition) return;
-    const problems = problemsIn(definition);
-    const warnings = [...monitoringWarnings(definition, survey), ...formWarnings(definition)];
-    store.setState({ findings: { definition, problems, warnings } });
+    if (findings.definition !== definition)
+      store.setState({ findings: { ...findings, definition, problems: problemsIn(definition) } });
+    // In a task of its own, so that a keystroke never waits for both.
+    timer = setTimeout(warn);
   }
 
   const stopWatching = store.subscribe(({ draft }, before) => {

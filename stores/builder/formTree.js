@@ -36,7 +36,11 @@ export const removeNode = (definition, key) => replaceNode(definition, key);
 /** Each `{ key, field }` that would be left referring to the node, or to something inside it. */
 export function brokenByRemoving(definition, key) {
   const rest = removeNode(definition, key);
-  return keysWithin(nodeAt(definition, key)).flatMap((gone) => referencesOf(rest, gone));
+  // Searching the text first spares a walk of the form for most keys of a large section.
+  const text = JSON.stringify(rest);
+  return keysWithin(nodeAt(definition, key))
+    .filter((gone) => text.includes(gone))
+    .flatMap((gone) => referencesOf(rest, gone));
 }
 
 export function insertNode(definition, node, { parent, after }) {

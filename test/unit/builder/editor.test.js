@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import household from '../../../demo/surveys/household.js';
-import { isSame } from '../../../functions/contract/canonicalForm.js';
+import { canonicalText } from '../../../functions/contract/canonicalForm.js';
 import { diffForms } from '../../../functions/contract/formDiff.js';
 import { outlineOf } from '../../../functions/contract/formOutline.js';
 import { compileForm, TYPES } from '../../../functions/engine/index.js';
@@ -172,7 +172,7 @@ test('any edits keep keys unique, show in the diff, and can be undone and redone
       const edited = editor.form();
       expect(compileForm(edited).problems.map(({ code }) => code)).not.toContain('duplicate_key');
       expect(diffForms(household.definition, edited).length === 0).toBe(
-        isSame(household.definition, edited),
+        canonicalText(household.definition) === canonicalText(edited),
       );
       chosen.forEach(editor.undo);
       expect(editor.form()).toBe(household.definition);
