@@ -25,6 +25,14 @@ export function formFiles({ files, folder, media, damaged, onChange }, parts) {
 
   const readVersion = async (path) => parseOrNull(versionFormat, await files.readText(path));
 
+  async function update(survey_id, changes) {
+    const unknown = { survey_id, version: null, languages: [], collected_elsewhere: 0 };
+    const changed = await catalog.change(({ forms }) => ({
+      forms: { ...forms, [survey_id]: { ...(forms[survey_id] ?? unknown), ...changes } },
+    }));
+    if (changed) onChange('forms');
+  }
+
   function neededVersions(surveyId) {
     const records = [...drafts.list(), ...queue.list()];
     return [
@@ -50,13 +58,7 @@ export function formFiles({ files, folder, media, damaged, onChange }, parts) {
       return form && describe(form);
     },
 
-    async update(survey_id, changes) {
-      const unknown = { survey_id, version: null, languages: [], collected_elsewhere: 0 };
-      const changed = await catalog.change(({ forms }) => ({
-        forms: { ...forms, [survey_id]: { ...(forms[survey_id] ?? unknown), ...changes } },
-      }));
-      if (changed) onChange('forms');
-    },
+    update,
 
     lastSync: () => catalog.get().last_sync,
 
@@ -70,8 +72,10 @@ export function formFiles({ files, folder, media, damaged, onChange }, parts) {
       opened.add(path);
       const stored = await readVersion(path);
       if (stored) return stored.definition;
-      // With a damaged file gone, the next sync downloads it again.
+      // With a damaged file gone, Home says so and the next sync downloads it again.
       await files.remove(path);
+      if (catalog.get().forms[surveyId]?.version === version)
+        await update(surveyId, { version: null });
       throw new AppError('form_not_on_device', { version });
     },
 

@@ -15,7 +15,7 @@ function Link({ route, icon, title, color }) {
       style={({ pressed }) => [styles.link, pressed && shared.pressed]}
     >
       <Icon name={icon} size={24} color={color} />
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {title}
       </Text>
     </Pressable>
@@ -40,9 +40,10 @@ export default function HomeLinks() {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap' },
+  links: { flexDirection: 'row' },
   link: {
     flexGrow: 1,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',

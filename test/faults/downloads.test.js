@@ -62,6 +62,21 @@ test('an app that is too old for a version keeps the one before, and fetches it 
   expect(kinds.filter((kind) => kind === 'formVersions')).toHaveLength(1);
 });
 
+test('a damaged version stops counting as ready, and is downloaded again', async () => {
+  const { phone, survey_id, sync } = await fieldTrip();
+  const { forms, folder } = phone.workspace;
+  await phone.disk.files.write(`${folder}/forms/${survey_id}/1`, '{"defin');
+  await expect(forms.definition(survey_id, 1)).rejects.toMatchObject({
+    code: 'form_not_on_device',
+  });
+  expect(formOn(phone).can_start).toBe(false);
+  await sync();
+  expect([formOn(phone).can_start, await forms.definition(survey_id, 1)]).toEqual([
+    true,
+    photoForm(),
+  ]);
+});
+
 test.each(['assignments', 'surveys', 'counts'])(
   'a failed read of %s replaces nothing',
   async (read) => {
