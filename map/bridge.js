@@ -69,6 +69,7 @@ export function createBridge({ settings, onStatus }) {
   const handlers = {
     ready() {
       connection = {};
+      onStatus({ busy: true });
       send({ type: 'start', ...settings, camera });
       if (!camera && fitted.bounds) sendFit();
       for (const { message } of sent.values()) send(message);
@@ -140,6 +141,11 @@ export function createBridge({ settings, onStatus }) {
     },
 
     fit,
+
+    centreOn(center) {
+      camera &&= { ...camera, center };
+      send({ type: 'centre', center });
+    },
 
     /** Where to look if neither the screen nor the user has chosen. */
     suggest: (bounds) => isSteered || fit(bounds, 'suggested'),

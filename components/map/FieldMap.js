@@ -42,7 +42,7 @@ export default function FieldMap({ surveyId, entityId }) {
   const area = useForm(surveyId)?.region?.area?.bounds;
   const [following, setFollowing] = useState(false);
   const entity = useMemo(
-    () => entityId && points?.find(({ kind, id }) => kind === 'entity' && id === entityId),
+    () => points?.find(({ kind, id }) => id === entityId && kind === 'entity'),
     [points, entityId],
   );
 
@@ -74,7 +74,8 @@ export default function FieldMap({ surveyId, entityId }) {
       {following && <LocationProblem {...location} />}
       <PointsMap
         points={points}
-        pin={entity || null}
+        pin={entity}
+        centre={entity}
         area={area}
         position={location.fix}
         fit={entity ? boundsAround([entity]) : undefined}

@@ -18,9 +18,9 @@ const loadPage = () => assetText(pageAsset);
 /**
  * The one map. It draws `points` (`{ lat, lon, kind }`, clustered), a `pin`, the user's `position`,
  * a `shape` (`{ points, isLine, editable, invalid }`) and an `area`'s bounds. The camera goes to the
- * bounds `fit` once for each `fitKey`, and stays on the position while `following`. Where no map can
- * be drawn, `fallback` takes its place. The listeners are `onTap(place)`, `onPick(points)`,
- * `onCornerMove(index, place)` and `onMove(bounds)`.
+ * bounds `fit` once for each `fitKey`, to each new `centre`, and with the position while `following`.
+ * While `asleep` it frees the page's memory. Where no map can be drawn, `fallback` takes its place.
+ * Listeners: `onTap(place)`, `onPick(points)`, `onCornerMove(index, place)` and `onMove(bounds)`.
  */
 export default function MapView({
   points,
@@ -30,6 +30,7 @@ export default function MapView({
   area = null,
   fit,
   fitKey = String(fit),
+  centre,
   following,
   onFollow,
   liveStyle,
@@ -50,6 +51,7 @@ export default function MapView({
     things: { basemaps: under.basemaps, points, pin, position, shape, area, follow },
     fit,
     fitKey,
+    centre,
     suggestion: !loading && (area ?? under.bounds ?? (position && boundsAround([position]))),
     listeners: { ...listeners, onDrag: () => onFollow?.(false) },
   });

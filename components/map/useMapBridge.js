@@ -15,7 +15,7 @@ function pageSettings(interactive) {
 }
 
 /** A bridge that keeps the page showing `things`, with its `busy`, `failure`, `tileError` and `page`. */
-export function useMapBridge({ interactive, things, fit, fitKey, suggestion, listeners }) {
+export function useMapBridge({ interactive, things, fit, fitKey, centre, suggestion, listeners }) {
   const [status, onStatus] = useReducer(merge, { busy: true, page: 0 });
   const [bridge] = useState(() => createBridge({ settings: pageSettings(interactive), onStatus }));
 
@@ -25,6 +25,11 @@ export function useMapBridge({ interactive, things, fit, fitKey, suggestion, lis
     for (const [name, value] of Object.entries(things)) bridge.show(name, value);
     bridge.suggest(suggestion);
   });
+
+  const { lon, lat } = centre ?? {};
+  useEffect(() => {
+    if (lon !== undefined) bridge.centreOn([lon, lat]);
+  }, [bridge, lon, lat]);
 
   useEffect(() => {
     if (status.failure) console.error('The map cannot be drawn.', status.failure);

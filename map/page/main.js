@@ -13,6 +13,7 @@ import { onWorkerFailure, workerUrl } from './worker.js';
 
 const CLOSE_ZOOM = 17;
 const STREET_ZOOM = 14;
+const CLEAR_OF_BUTTONS = { top: 40, bottom: 40, left: 76, right: 76 };
 const METRES_A_PIXEL_AT_ZOOM_0 = 40_075_017 / 512;
 
 const fail = (error) => tellHost('failed', { reason: error.message });
@@ -65,7 +66,7 @@ function run(map, { colors, isDark, language }) {
   const scene = createScene(map, look);
   const points = createPoints(map, scene);
   const shape = createShape(map, scene);
-  let latestRevision;
+  let latestRevision = 0;
   let wasFollowing = false;
 
   const setters = {
@@ -87,10 +88,11 @@ function run(map, { colors, isDark, language }) {
   listenToHost({
     set({ name, value, revision }) {
       setters[name](value, revision);
-      latestRevision = revision;
+      latestRevision = Math.max(latestRevision, revision);
     },
     fit: ({ bounds }) =>
-      map.fitBounds(bounds, { padding: 44, maxZoom: CLOSE_ZOOM, animate: false }),
+      map.fitBounds(bounds, { padding: CLEAR_OF_BUTTONS, maxZoom: CLOSE_ZOOM, animate: false }),
+    centre: ({ center }) => map.setCenter(center),
     zoom: ({ step }) => map.zoomTo(Math.round(map.getZoom()) + step, { duration: 200 }),
   });
 

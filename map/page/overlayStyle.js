@@ -6,7 +6,12 @@ const images = (source, layout) => ({
   id: source,
   type: 'symbol',
   source,
-  layout: { 'icon-image': ['get', 'image'], 'icon-allow-overlap': true, ...layout },
+  layout: {
+    'icon-image': ['get', 'image'],
+    'icon-allow-overlap': true,
+    'icon-ignore-placement': true,
+    ...layout,
+  },
 });
 
 // `radius` is in pixels at zoom 0, and doubles with each zoom.
