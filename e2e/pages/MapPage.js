@@ -7,6 +7,7 @@ export const PAINT = {
   draft: '#767676',
   queued: '#FFAC32',
   synced: '#1B6E2A',
+  entity: '#161616',
   pin: '#B3261E',
   position: '#0B57C2',
 };
