@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,8 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
   const [isOpen, setOpen] = useState(false);
   const [query, setQuery] = useState('');
   const { matches, showMore } = useChoiceMatches(props, isOpen, query);
-  const items = useMemo(() => matches.map((choice, value) => ({ choice, value })), [matches]);
+  // A row is keyed by its choice, so that new results cannot change it under a finger.
+  const items = useMemo(() => matches.map((value) => ({ value })), [matches]);
 
   const summary =
     !multiple && chosen.length
@@ -47,9 +48,14 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
       open={isOpen}
       setOpen={setOpen}
       onOpen={() => setQuery('')}
+      onChangeSearchText={(text) => startTransition(() => setQuery(text))}
       items={items}
       placeholder={summary}
-      props={{ role: 'button', 'aria-label': `${label}: ${summary}`, 'aria-expanded': isOpen }}
+      props={{
+        accessibilityRole: 'button',
+        'aria-label': `${label}: ${summary}`,
+        'aria-expanded': isOpen,
+      }}
       modalProps={{ 'aria-label': label }}
       searchTextInputProps={{
         'aria-label': t('common.search'),
@@ -58,8 +64,6 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
         autoFocus: choices.length > matches.length,
         autoComplete: 'off',
         autoCorrect: false,
-        value: query,
-        onChangeText: setQuery,
         style: [shared.input, styles.search],
       }}
       flatListProps={{
@@ -68,10 +72,13 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
         keyboardShouldPersistTaps: 'handled',
         automaticallyAdjustKeyboardInsets: true,
         windowSize: 3,
+        // The picker's own is new at every key, which would draw the whole list again.
+        ItemSeparatorComponent: null,
         contentContainerStyle: [shared.column, styles.list],
         ListEmptyComponent: <Text color="muted">{t('answers.noMatches')}</Text>,
-        renderItem: ({ item }) => renderChoice(item.choice, item.value, afterChoosing),
+        renderItem: ({ item }) => renderChoice(choices[item.value], item.value, afterChoosing),
         onEndReached: showMore,
+        onEndReachedThreshold: 1,
       }}
       ArrowDownIconComponent={SearchIcon}
       ArrowUpIconComponent={SearchIcon}

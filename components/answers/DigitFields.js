@@ -24,7 +24,8 @@ export default function DigitFields({ label, fields, format, value, children, ..
     const changed = { ...parts, [name]: part };
     setTyped(changed);
     onChange(format.join(changed));
-    if (part.length === digits || (part && part !== text)) inputs.current[index + 1]?.focus();
+    const isFull = part.length === digits || (part && part !== text);
+    if (isFull && parts[fields[index + 1]?.name] === '') inputs.current[index + 1].focus();
   }
 
   return (
@@ -44,7 +45,6 @@ export default function DigitFields({ label, fields, format, value, children, ..
             },
             hideLabel: false,
             inputMode: 'numeric',
-            selectTextOnFocus: true,
             style: { width: digits * DIGIT_WIDTH * fontScale + 2 * space.lg },
           }}
         />

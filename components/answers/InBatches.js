@@ -1,26 +1,34 @@
-import { useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslator } from '../../stores/settings';
 import Button from '../Button';
+import { useGradualCount } from './useGradualCount';
 
-const FIRST_SCREEN = 8;
+const STEP = 5;
+
+const Step = memo(function Step({ items, start, renderItem }) {
+  return items.slice(start, start + STEP).map((item, index) => renderItem(item, start + index));
+});
 
 /**
- * Draws a list of any length inside a page that scrolls: what fits the screen at once, the rest
- * of a batch in the background, and each further batch on request.
+ * Draws a list of any length inside a page that scrolls: a few items at once, the rest of a batch
+ * of `size` in the background, and each further batch on request.
  */
 export default function InBatches({ items, size = 50, renderItem }) {
   const { t, formatNumber } = useTranslator();
-  const [wanted, setWanted] = useState(size);
-  const drawn = useDeferredValue(wanted, FIRST_SCREEN);
+  const [batches, setBatches] = useState(1);
+  const wanted = Math.min(batches * size, items.length);
+  const steps = Math.ceil(useGradualCount(wanted, STEP) / STEP);
   return (
     <>
-      {items.slice(0, drawn).map(renderItem)}
+      {Array.from({ length: steps }, (_, step) => (
+        <Step key={step} items={items} start={step * STEP} renderItem={renderItem} />
+      ))}
       {items.length > wanted && (
         <Button
           variant="secondary"
           title={t('answers.showMore', { left: formatNumber(items.length - wanted) })}
-          onPress={() => setWanted(wanted + size)}
+          onPress={() => setBatches(batches + 1)}
           style={styles.more}
         />
       )}

@@ -2,11 +2,10 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { labelOf } from '../../questions/choices';
 import { createChoiceSearch } from '../../utils/choiceSearch';
 
-const BATCH = 30;
+const BATCH = 25;
 
-/** The first choices that match a query. Only they reach the list, however long the whole is. */
-export function useChoiceMatches({ choices, language, languages, fillText }, isOpen, typedQuery) {
-  const query = useDeferredValue(typedQuery);
+/** The positions of the first choices that match a query. Only they reach the list. */
+export function useChoiceMatches({ choices, language, languages, fillText }, isOpen, query) {
   const [extended, setExtended] = useState(null);
   const limit = extended?.query === query ? extended.limit : BATCH;
   // The labels are read once the open list has been drawn, and before the first key.
@@ -21,10 +20,7 @@ export function useChoiceMatches({ choices, language, languages, fillText }, isO
     [isInUse, choices, language, languages, fillText],
   );
   const matches = useMemo(
-    () =>
-      search && query.trim()
-        ? search(query, limit).map((position) => choices[position])
-        : choices.slice(0, limit),
+    () => (search && query.trim() ? search(query, limit) : [...choices.slice(0, limit).keys()]),
     [search, choices, query, limit],
   );
 

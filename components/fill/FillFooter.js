@@ -7,6 +7,7 @@ import { space } from '../../theme';
 import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
 import Notice from '../Notice';
+import FinalizeButton from './FinalizeButton';
 
 function SaveFailure() {
   const { saveError, saveNow } = useFill('saveError');
@@ -16,21 +17,6 @@ function SaveFailure() {
     <Notice tone="danger" text={t('fill.notSaved', { reason: describeError(saveError) })}>
       <Button variant="secondary" title={t('common.retry')} onPress={saveNow} />
     </Notice>
-  );
-}
-
-function FinalizeButton({ action, style }) {
-  const { interview } = useFill('revision');
-  const { t } = useTranslator();
-  return (
-    <Button
-      icon="checkmark"
-      title={t('fill.finalize')}
-      busy={action.busy}
-      disabled={interview.errors().length > 0}
-      onPress={action.run}
-      style={style}
-    />
   );
 }
 
@@ -85,5 +71,5 @@ export default function FillFooter({ onFinalize }) {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: space.sm },
   back: { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.sm },
-  forward: { flexGrow: 3, flexShrink: 1, paddingHorizontal: space.sm },
+  forward: { flexGrow: 3, flexShrink: 1 },
 });

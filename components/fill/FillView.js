@@ -34,7 +34,7 @@ function Pages({ isPreview, onFinalize }) {
         <FormLanguage language={language} style={styles.page}>
           <PageStatus isPreview={isPreview} />
           {page.step.items && <QuestionPage key={pageId} {...scrolling} />}
-          {page.step.repeat && <RosterPage key={pageId} />}
+          {page.step.repeat && <RosterPage key={pageId} {...scrolling} />}
           {page === REVIEW && <ReviewPage />}
           <Shortcuts />
         </FormLanguage>

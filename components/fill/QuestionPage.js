@@ -1,14 +1,15 @@
-import { Fragment, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFill } from '../../stores/fill/context';
 import { shownItems } from '../../stores/fill/pages';
 import { space } from '../../theme';
+import { useGradualCount } from '../answers/useGradualCount';
 import Text from '../Text';
 import QuestionCard from './QuestionCard';
 import { labelAt, trailOf } from './wording';
 
 // A long page draws one screenful at once, and the rest in batches as it is scrolled.
-const FIRST_SCREEN = 4;
+const SCREENFUL = 4;
 const BATCH = 30;
 
 const factsAt = (interview, path) => ({
@@ -28,21 +29,24 @@ const factsAt = (interview, path) => ({
 
 export default function QuestionPage({ reveal, endsReached }) {
   const { interview, page, refusals } = useFill('page', 'refusals', 'revision');
-  const items = shownItems(interview, page);
 
+  // The first error at the last refusal of Next is drawn at once, however far down it is.
   const [refused, setRefused] = useState({ count: 0, at: -1, furthest: 0 });
   if (refused.count !== refusals) {
-    const at = items.findIndex(({ path }) => interview.errorAt(path));
+    const at = shownItems(interview, page).findIndex(({ path }) => interview.errorAt(path));
     setRefused({ count: refusals, at, furthest: Math.max(at, refused.furthest) });
   }
-  const drawn = useDeferredValue(refused.furthest + BATCH * (endsReached + 1), FIRST_SCREEN);
+  // A batch must overflow even a very tall screen, or there would be nothing to scroll.
+  const batch = Math.max(BATCH, Math.ceil(useWindowDimensions().height / space.xl));
+  const wanted = Math.min(batch * (endsReached + 1), page.step.items.length);
+  const items = shownItems(interview, page, refused.furthest + useGradualCount(wanted, SCREENFUL));
 
   const groupOf = (item) =>
     item ? trailOf(interview, item.containers, page.scope, page.step.containers.length) : '';
 
   return (
     <View style={styles.page}>
-      {items.slice(0, drawn).map((item, index) => {
+      {items.map((item, index) => {
         const { question, path, containers } = item;
         const group = containers !== items[index - 1]?.containers && groupOf(item);
         return (

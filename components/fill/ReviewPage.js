@@ -57,6 +57,7 @@ export default function ReviewPage() {
           icon="create-outline"
           label={t('fill.change', { name: nameAt(interview, item.path) })}
           onPress={() => goTo(item.path)}
+          style={styles.change}
         />
       }
     />
@@ -78,5 +79,6 @@ export default function ReviewPage() {
 
 const styles = StyleSheet.create({
   page: { gap: space.sm },
+  change: { marginEnd: -space.sm },
   error: { gap: 0, padding: space.md, borderColor: colors.danger },
 });

@@ -15,6 +15,8 @@ import RichText from './RichText';
 import TallyBadge, { isComplete } from './TallyBadge';
 import { labelAt } from './wording';
 
+const BATCH = 20;
+
 function Entry({ index }) {
   const { interview, definition, language, page, goTo, removeInstance } = useFill(
     'language',
@@ -70,7 +72,7 @@ function Entry({ index }) {
 }
 
 /** The overview of a repeat's instances. The footer has its "Add another". */
-export default function RosterPage() {
+export default function RosterPage({ endsReached }) {
   const { interview, page, refusals } = useFill('page', 'refusals', 'revision');
   const { t } = useTranslator();
   const path = pathOf(page);
@@ -88,6 +90,7 @@ export default function RosterPage() {
       )}
       {refusals > 0 && !page.error && <Notice tone="danger" text={t('fill.finishEntries')} />}
       <InBatches
+        size={BATCH * (endsReached + 1)}
         items={Array.from({ length: total }, (_, index) => index)}
         renderItem={(index) => <Entry key={index} index={index} />}
       />

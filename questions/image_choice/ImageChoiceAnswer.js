@@ -23,7 +23,7 @@ export default function ImageChoiceAnswer(props) {
   return (
     <>
       <View role="radiogroup" aria-label={label} style={styles.grid}>
-        <InBatches items={choices} size={24} renderItem={renderChoice} />
+        <InBatches items={choices} size={30} renderItem={renderChoice} />
       </View>
       <ClearButton {...props} />
     </>

@@ -13,11 +13,16 @@ const isPassedBy = ({ step, error }) => isCounted(step) && !error;
 
 export const pathOf = ({ scope, step }) => [...scope, step.key];
 
-/** The questions that a page shows now, each `{ question, containers, path }`. */
-export const shownItems = (interview, { step, scope }) =>
-  (step.items ?? [])
-    .map((item) => ({ ...item, scope, path: [...scope, item.question.key] }))
-    .filter(({ path }) => interview.isShown(path));
+/** The questions that a page shows now, each `{ question, containers, scope, path }`. */
+export function shownItems(interview, { step, scope }, limit = Infinity) {
+  const shown = [];
+  for (const { question, containers } of step.items ?? []) {
+    if (shown.length >= limit) break;
+    const path = [...scope, question.key];
+    if (interview.isShown(path)) shown.push({ question, containers, scope, path });
+  }
+  return shown;
+}
 
 /** The pages that the answers so far lead through, in form order. */
 export function listPages(interview, steps, scope = [], roster = null, pages = []) {
@@ -78,8 +83,11 @@ export const pageAfter = (pages, page) =>
 export const pageBefore = (pages, page) =>
   pagesBefore(pages, page).findLast(isStopBeside(page)) ?? page.roster ?? null;
 
-/** How many shown questions come before the page, and how many there are in all. */
+/** How many shown questions are behind the page, with a roster's own, and how many in all. */
 export function progressAt(pages, page) {
   const count = (some) => some.reduce((sum, { size }) => sum + size, 0);
-  return { passed: count(pagesBefore(pages, page)), total: count(pages) };
+  const path = pathOf(page);
+  const isInside = ({ scope }) => path.every((part, at) => scope[at] === part);
+  const inside = isRoster(page) ? pages.filter(isInside) : [];
+  return { passed: count(pagesBefore(pages, page)) + count(inside), total: count(pages) };
 }

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { takeQuietFix } from '../../device/location';
 import { warnBeforeClosing } from '../../device/closing';
 import { confirm, reportError, toast } from '../feedback';
-import { useTranslator } from '../settings';
+import { getTranslator, useTranslator } from '../settings';
 
 function useStartPoint({ store, startPointPaths }) {
   useEffect(() => {
@@ -40,6 +40,9 @@ export function useDraftLifetime(opened) {
     const stopWarning = warnBeforeClosing(() => store.getState().isUnsaved);
     return () => {
       stopWarning();
+      if (isDone.current) return;
+      const { edits, isUnsaved } = store.getState();
+      if (edits && !isUnsaved) toast(getTranslator().t('fill.draftSaved'));
       // A save that fails from here on has no screen to show it.
       store.subscribe(({ saveError }, last) => {
         if (saveError && saveError !== last.saveError) reportError(saveError);
