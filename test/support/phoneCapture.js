@@ -11,3 +11,6 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   digest: (algorithm, output, data) =>
     output.set(require('node:crypto').createHash(algorithm).update(data).digest()),
 }));
+jest.mock('react-native-svg/lib/commonjs/fabric/NativeSvgViewModule', () => ({
+  default: { toDataURL: (view, options, done) => done(btoa('{"drawn":true}')) },
+}));

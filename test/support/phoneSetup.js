@@ -20,3 +20,14 @@ jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   default: { expoConfig: require('../../app.config').default },
 }));
+// On Android these are looked up as soon as Form fill is imported.
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
