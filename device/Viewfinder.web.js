@@ -9,6 +9,7 @@ import { closeStream, openStream, recordStream } from './streams.web';
 const HD = { width: { ideal: 1280, max: 1280 }, height: { ideal: 720, max: 1280 } };
 const SIZES = { photo: { width: 1920, height: 1440 }, video: HD, barcode: HD };
 const FACING_MODES = { back: 'environment', front: 'user' };
+const FILLING = { position: 'absolute', width: '100%', height: '100%' };
 
 const trackOf = (video) => video.srcObject?.getVideoTracks()[0];
 const hasTorch = (video) => Boolean(trackOf(video)?.getCapabilities?.().torch);
@@ -75,7 +76,7 @@ export default function Viewfinder({ mode, facing, torch, onReady, onError, onSc
       muted
       playsInline
       onLoadedData={({ target }) => onReady({ hasTorch: hasTorch(target) })}
-      style={{ position: 'absolute', width: '100%', height: '100%' }}
+      style={{ ...FILLING, objectFit: mode === 'barcode' ? 'cover' : 'contain' }}
     />
   );
 }

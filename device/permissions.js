@@ -22,4 +22,4 @@ export function watchAccess(kind, listener) {
 }
 
 /** Null where an app cannot open them. */
-export const openSettings = () => Linking.openSettings();
+export const openSettings = async () => Linking.openSettings();

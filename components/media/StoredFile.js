@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMediaUrl } from '../../stores/media/scope';
 import { useTranslator } from '../../stores/settings';
-import { COLUMN_WIDTH } from '../../theme';
 import Button from '../Button';
 import Loaded from '../Loaded';
 
@@ -34,4 +33,4 @@ export default function StoredFile({ media, type, Viewer }) {
   );
 }
 
-const styles = StyleSheet.create({ file: { width: '100%', maxWidth: COLUMN_WIDTH } });
+const styles = StyleSheet.create({ file: { width: '100%', maxWidth: 480 } });

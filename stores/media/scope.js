@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createContext, useCallback, useContext } from 'react';
 import { v4 as uuid } from 'uuid';
 import { mediaKey } from '../../functions/contract/media.js';
@@ -7,6 +8,9 @@ import { getSession } from '../session';
 import { useSubscription } from '../useLoad';
 
 export const MediaContext = createContext(null);
+
+// On a thin link, thirty pictures that are fetched together all arrive last.
+const inTurn = pLimit(2);
 
 /** `{ url, release }` from the first parent under which the device has the file, or the server. */
 async function locate(store, parents, { id, mime, localOnly }) {
@@ -19,7 +23,7 @@ async function locate(store, parents, { id, mime, localOnly }) {
   const { user, org_id } = getSession();
   const server = serverMedia(user.id, org_id);
   try {
-    const url = await server.getUrl(keys[0], mime);
+    const url = await inTurn(() => server.getUrl(keys[0], mime));
     return { url, release: () => server.releaseUrl(url) };
   } catch (cause) {
     throw cause.code === 'offline' ? new AppError('file_not_here', {}, { cause }) : cause;
