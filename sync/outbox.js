@@ -10,8 +10,17 @@ import { recordSender, sizeOf } from './sendRecords';
  */
 export function outboxPass({ workspace, server, clock, isStopped, onProgress }) {
   const { queue, submissions, media } = workspace;
-  const sender = recordSender(server);
+  const sender = recordSender(server, clock);
+  const sending = new Map();
   let storageError;
+
+  function showProgress(records, bytesOf) {
+    for (const record of records) {
+      if (bytesOf) sending.set(record.id, bytesOf(record));
+      else sending.delete(record.id);
+    }
+    onProgress(Object.fromEntries(sending));
+  }
 
   // A full disk must not keep the other records from reaching the server.
   const keepGoing = (error) => (storageError ??= error);
@@ -37,7 +46,7 @@ export function outboxPass({ workspace, server, clock, isStopped, onProgress }) 
     const { id, mime, sha256 } = record.media[index];
     const key = mediaKey(record.id, id);
     const before = sizeOf(record.media.slice(0, index));
-    const report = (held) => onProgress({ [record.id]: before + held });
+    const report = (held) => showProgress([record], () => before + held);
     const local = await media.open(key);
     // A file that is gone may be on the server already, which will say so either way.
     if (!local) return;
@@ -51,7 +60,7 @@ export function outboxPass({ workspace, server, clock, isStopped, onProgress }) 
       try {
         await sendFile(record, index);
       } catch (error) {
-        onProgress({});
+        showProgress([record], null);
         const { question_key } = record.media[index];
         await fail(record.id, error, { question_key, number: index + 1 });
         return false;
@@ -63,35 +72,45 @@ export function outboxPass({ workspace, server, clock, isStopped, onProgress }) 
 
   async function sendBatch(records) {
     if (!records.length || isStopped()) return;
-    onProgress(Object.fromEntries(records.map((record) => [record.id, sizeOf(record.media)])));
+    showProgress(records, (record) => sizeOf(record.media));
     const outcomes = await sender.send(records);
     await submissions.markSynced(outcomes.filter(({ receipt }) => receipt)).catch(keepGoing);
-    onProgress({});
+    showProgress(records, null);
     for (const { record, error } of outcomes) if (error) await fail(record.id, error);
   }
 
   async function sendAll(entries) {
     const batch = [];
-    for (const entry of entries) {
-      if (isStopped()) return;
-      const record = await load(entry);
-      if (!record) continue;
-      // Records that are ready do not wait for a later one's media.
-      if (record.media.length || sender.isTooLarge([...batch, record]))
-        await sendBatch(batch.splice(0));
-      if (await sendMedia(record, entry)) batch.push(record);
+    const calls = [];
+
+    async function flush(overlap) {
+      calls.push(sendBatch(batch.splice(0)).catch((error) => error));
+      while (calls.length > overlap) {
+        const error = await calls.shift();
+        if (error) throw error;
+      }
     }
-    await sendBatch(batch);
+
+    try {
+      for (const entry of entries) {
+        if (isStopped()) return;
+        const record = await load(entry);
+        if (!record) continue;
+        // Records that are ready do not wait for a later one's media.
+        if (record.media.length) await flush(0);
+        else if (sender.isTooLarge([...batch, record])) await flush(sender.overlap());
+        if (await sendMedia(record, entry)) batch.push(record);
+      }
+      await flush(0);
+    } finally {
+      await Promise.all(calls);
+    }
   }
 
   return async function pass() {
     const wait = (entry) => timeUntilDue(entry, clock.now());
     storageError = null;
-    try {
-      await sendAll(queue.list().filter((entry) => wait(entry) === 0));
-    } finally {
-      onProgress({});
-    }
+    await sendAll(queue.list().filter((entry) => wait(entry) === 0));
     if (storageError) throw storageError;
     return queue.list().reduce((soonest, entry) => Math.min(soonest, wait(entry)), Infinity);
   };

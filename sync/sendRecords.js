@@ -5,6 +5,8 @@ import { AppError } from '../utils/AppError';
 const REPLY_MS = 60_000;
 // A call tells nothing of its body on the way up, so that gets the time it would take at 8 kbit/s.
 const SLOWEST_BYTES_PER_MS = 1;
+const QUICK_MS = 2000;
+const OVERLAPPING_CALLS = 3;
 
 export const sizeOf = (items) => items.reduce((sum, { bytes }) => sum + bytes, 0);
 
@@ -18,7 +20,8 @@ function outcomeOf(record, results) {
 }
 
 /** Sends records in batches, which shrink on a link that keeps dropping and grow on a good one. */
-export function recordSender(server) {
+export function recordSender(server, clock) {
+  let isQuick = false;
   let batchRecords = LIMITS.batchRecords;
 
   async function submit(records) {
@@ -36,13 +39,19 @@ export function recordSender(server) {
   return {
     isTooLarge: (records) => records.length > batchRecords || sizeOf(records) > LIMITS.batchBytes,
 
+    /** How many calls may still be running when the next starts. A thin link takes one at a time. */
+    overlap: () => (isQuick ? OVERLAPPING_CALLS : 0),
+
     /** Gives `{ record, receipt }` or `{ record, error }` for each. */
     async send(records) {
+      const start = clock.now();
       try {
         const results = await submit(records);
         batchRecords = Math.min(batchRecords * 2, LIMITS.batchRecords);
+        isQuick = records.length === LIMITS.batchRecords && clock.now() - start < QUICK_MS;
         return records.map((record) => outcomeOf(record, results));
       } catch (error) {
+        isQuick = false;
         if (error.code === 'offline') batchRecords = Math.ceil(batchRecords / 2);
         return records.map((record) => ({ record, error }));
       }

@@ -87,6 +87,8 @@ export function startSync(options) {
     downloads.request();
   }
 
+  // A listener hears the moment that the database is back, which a retry timer would not.
+  if (isActive) watcher.follow([]);
   request();
   extras.request();
 

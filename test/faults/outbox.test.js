@@ -27,6 +27,28 @@ test('records go oldest first, twenty or a megabyte at a time', async () => {
   expect([batches.flat(), await serverTotal()]).toEqual([names, 43]);
 });
 
+test('calls overlap once the link has proved quick, and stop doing so when it drops', async () => {
+  const { phone, interview, sync, serverTotal } = await fieldTrip();
+  phone.sync.stop();
+  for (let count = 0; count < 130; count += 1) await interview(`Person ${count}`);
+  await phone.restart();
+
+  const atOnce = [];
+  function fateOf({ kind }) {
+    if (kind !== 'submit') return undefined;
+    atOnce.push(phone.link.waiting.filter(({ records }) => records).length);
+    return atOnce.length >= 2 && atOnce.length <= 5 && 'replyLost';
+  }
+  await phone.link.drain(fateOf);
+  expect([atOnce, phone.state.sending]).toEqual([[1, 4, 3, 2, 1], {}]);
+  expect(phone.workspace.queue.list()).toMatchObject(Array(110).fill({ attempts: 0 }));
+
+  await sync(fateOf);
+  // Batches of 2, 4, 8, 16 and 20 go alone, and then the last three together.
+  expect(atOnce.slice(5)).toEqual([1, 1, 1, 1, 1, 3, 2, 1]);
+  expect([phone.workspace.queue.list(), await serverTotal()]).toEqual([[], 130]);
+});
+
 test('ten records of five photos cross a link that drops every third reply', async () => {
   const { phone, interview, serverTotal } = await fieldTrip();
   const photos = [];
