@@ -36,6 +36,7 @@ test(
 
     const seeds = Array.from({ length: RUNS }, (_, index) => SEED + index);
     await pLimit(AT_ONCE).map(seeds, run);
+    for (const { message } of failures) process.stderr.write(`${message.split('\n')[0]}\n`);
     if (failures.length) throw failures[0];
     expect(totals.schedules).toBe(RUNS);
   },

@@ -9,7 +9,7 @@ const photosOf = ({ draft }) => Object.values(draft.saved).filter((value) => val
 const finalized = (interviews) => interviews.filter(({ state }) => state === 'finalized');
 
 async function checkInterview({ phone, photos }, interview) {
-  const { drafts, submissions, media } = phone.workspace;
+  const { drafts, submissions, forms, media } = phone.workspace;
   const { id, saved } = interview.draft;
   const [draft, record] = [await drafts.read(id), await submissions.read(id)];
   if (interview.user !== phone.user) {
@@ -17,9 +17,13 @@ async function checkInterview({ phone, photos }, interview) {
     return;
   }
   if (interview.state === 'inDoubt') interview.state = record ? 'finalized' : 'open';
-  if (interview.state === 'open') {
+  if (interview.state !== 'finalized') {
     assert(!record, 'an interview was finalized although the user was told that it failed');
     assert(interview.possible.map(json).includes(json(draft?.saved)), 'a saved draft was lost');
+    if (draft)
+      assert(await forms.hasVersion(draft.survey_id, draft.version), 'a draft lost its form');
+    // One whose first save never succeeded ended with the screen that held it.
+    else interview.state = 'neverSaved';
     return;
   }
   assert(!draft, 'a finalized interview is still a draft');
