@@ -21,12 +21,14 @@ export default [
     path: 'surveys/:surveyId/responses',
     title: 'surveyTabs.responses',
     component: lazy(() => import('../../screens/dashboard/Responses')),
+    access: STAFF,
   },
   {
     name: 'ResponseDetail',
     path: 'surveys/:surveyId/responses/:submissionId',
     title: 'responses.response',
     component: lazy(() => import('../../screens/dashboard/ResponseDetail')),
+    access: STAFF,
   },
   {
     name: 'ResponseMap',
@@ -61,6 +63,7 @@ export default [
     path: 'surveys/:surveyId/export',
     title: 'surveyTabs.export',
     component: lazy(() => import('../../screens/dashboard/Export')),
+    access: STAFF,
   },
   {
     name: 'Team',
