@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { uploadFile } from '../../../demo/media.js';
 import { attachRegion } from '../../../demo/region/attach.js';
 import { VALLEY_BOUNDS } from '../../../demo/region/valley.js';
@@ -97,8 +98,9 @@ describe('a map file on its way to a device', () => {
         order.push(request.input?.start ?? 'record');
     });
     expect(order).toEqual(['record', 4 * 2 ** 20, 8 * 2 ** 20]);
-    await phone.sync.settled();
-    expect(part().ready).toBe(true);
+    // The file's hash is checked on another thread, after its last request.
+    while (!part().ready && !part().error) await setTimeout(10);
+    expect(part()).toEqual({ ready: true });
     const packs = await openMapPacks(phone.workspace);
     expect(tile.equals(await packBasemap(packs, packs.list()[0]).readTile(0, 0, 0))).toBe(true);
 
