@@ -1,4 +1,5 @@
 import { i18n, installLanguage } from '.';
+import { calendarOf } from './calendar';
 
 const BYTE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes'];
 
@@ -13,16 +14,24 @@ function lazily(make) {
 export function createTranslator(language) {
   if (!i18n.translations[language]) installLanguage(language);
   const t = (key, params) => i18n.t(key, { ...params, locale: language });
-  const numbers = lazily(() => new Intl.NumberFormat(language, { maximumFractionDigits: 1 }));
-  const days = lazily(() => new Intl.DateTimeFormat(language, { dateStyle: 'medium' }));
-  const moments = lazily(
-    () => new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeStyle: 'short' }),
-  );
+  // Left to itself, Intl gives Persian another calendar, gives some languages other digits than
+  // the counts beside them, and formats a language that it lacks in the device's own.
+  const locales = [`${language}-u-ca-${calendarOf(language)}-nu-latn`, 'en'];
+  const numberFormat = (options) => lazily(() => new Intl.NumberFormat(locales, options));
+  const dateFormat = (options) => lazily(() => new Intl.DateTimeFormat(locales, options));
+  const numbers = numberFormat({ maximumFractionDigits: 1 });
+  const hundredths = numberFormat({ maximumFractionDigits: 2 });
+  const months = dateFormat({ month: 'long' });
+  const days = dateFormat({ dateStyle: 'medium' });
+  const moments = dateFormat({ dateStyle: 'medium', timeStyle: 'short' });
 
   return {
     language,
     t,
     formatNumber: (number) => numbers().format(number),
+    formatHundredths: (number) => hundredths().format(number),
+    /** January is 1. */
+    formatMonth: (month) => months().format(new Date(2000, month - 1, 15)),
     /** A moment is milliseconds, ISO text, a Date or a Firestore timestamp. */
     formatDay: (moment) => days().format(toDate(moment)),
     formatMoment: (moment) => moments().format(toDate(moment)),

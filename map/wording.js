@@ -14,12 +14,10 @@ export const distanceText = (metres, { t, formatNumber }) =>
 export const accuracyText = ({ accuracy_m }, translator) =>
   translator.t('gps.accuracy', { distance: distanceText(Math.ceil(accuracy_m), translator) });
 
-export const areaText = (squareMetres, { t, formatNumber, language }) =>
+export const areaText = (squareMetres, { t, formatNumber, formatHundredths }) =>
   t('boundary.area', {
     metres: formatNumber(Math.round(squareMetres)),
-    hectares: (squareMetres / SQUARE_METRES_A_HECTARE).toLocaleString(language, {
-      maximumFractionDigits: 2,
-    }),
+    hectares: formatHundredths(squareMetres / SQUARE_METRES_A_HECTARE),
   });
 
 export function wayText(from, to, translator) {

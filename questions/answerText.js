@@ -2,20 +2,12 @@ import { dateTimeFields, shownYear } from '../utils/typedDates.js';
 import { labelOf, findChoice } from './choices.js';
 import { cellOf } from './table/cells.js';
 
-const monthFormats = new Map();
-
-function monthName(month, language) {
-  if (!monthFormats.has(language))
-    monthFormats.set(language, new Intl.DateTimeFormat(language, { month: 'long' }));
-  return monthFormats.get(language).format(new Date(2000, month - 1, 15));
-}
-
-function date({ value }, { t, language }) {
+function date({ value }, { t, language, formatMonth }) {
   const [, year, month, day] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(value) ?? [];
   if (!year) return String(value);
   return t('answers.date', {
     day: Number(day),
-    month: monthName(month, language),
+    month: formatMonth(month),
     year: shownYear(year, language),
   });
 }

@@ -25,7 +25,7 @@ function stateFor(chosen, orgLanguages) {
 
 export const useSettings = create(() => stateFor({ ui_lang: null, form_lang: null }, []));
 
-/** `{ t, language, describeError, formatMoment, formatDay, formatNumber, formatBytes }` */
+/** `t`, and the rest of what createTranslator gives. */
 export const useTranslator = () => useSettings((state) => state.translator);
 export const getTranslator = () => useSettings.getState().translator;
 export const useDirection = () => useSettings((state) => state.direction);

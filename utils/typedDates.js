@@ -1,11 +1,12 @@
 import { asciiDigits } from '../functions/engine/digits.js';
+import { calendarOf } from '../locales/calendar.js';
 
 const BUDDHIST_OFFSET = 543;
 // No survey asks about the Gregorian 2200s or the Buddhist 2100s, so a year tells its own era.
 const FIRST_BUDDHIST_YEAR = 2200;
 
 const isYear = (text) => /^\d{4}$/.test(text);
-const isBuddhist = (language) => language === 'th';
+const isBuddhist = (language) => calendarOf(language) === 'buddhist';
 const twoDigits = (typed) => asciiDigits(typed).replace(/^\d$/, '0$&');
 
 /** A stored, Gregorian year as the interface language counts it. */

@@ -1,0 +1,2 @@
+/** Thai counts Buddhist years. Every other language keeps the calendar that answers are stored in. */
+export const calendarOf = (language) => (language === 'th' ? 'buddhist' : 'gregory');
