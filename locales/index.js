@@ -13,6 +13,8 @@ export const INTERFACE_LANGUAGES = [
   { code: 'hi', name: 'हिन्दी', read: () => [require('./hi.json')] },
 ];
 
+export const isShipped = (language) => INTERFACE_LANGUAGES.some(({ code }) => code === language);
+
 export const i18n = new I18n({});
 // The library's own fills one placeholder after another, so it would read a user's text as one.
 i18n.interpolate = (_, text, params) => fillPlaceholders(text, params);

@@ -5,15 +5,20 @@ import { hasSamePlaceholders, placeholdersOf } from './strings';
 
 const COLUMNS = ['key', 'translation'];
 
-/** The rows for a translator: every string, with the translation that it has so far. */
+/**
+ * The rows for a translator: every string, with the translation that it has so far. Those of the
+ * enumerator's screens come first, since many teams need no others.
+ */
 export function translationRows(language, ownStrings) {
   const known = { ...shippedStrings(language), ...ownStrings };
-  const rows = Object.entries(shippedStrings('en')).map(([key, english]) => [
-    key,
-    english,
-    known[key] ?? '',
-  ]);
-  return [['key', 'English', 'translation'], ...rows];
+  // Spanish ships for exactly those screens.
+  const inField = shippedStrings('es');
+  const rows = { enumerator: [], dashboard: [] };
+  for (const [key, english] of Object.entries(shippedStrings('en'))) {
+    const screens = key in inField ? 'enumerator' : 'dashboard';
+    rows[screens].push([key, english, known[key] ?? '', screens]);
+  }
+  return [['key', 'English', 'translation', 'screens'], ...rows.enumerator, ...rows.dashboard];
 }
 
 function findTable(sheets, file) {

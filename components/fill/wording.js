@@ -1,4 +1,4 @@
-import { INTERFACE_LANGUAGES } from '../../locales';
+import { isShipped } from '../../locales';
 import { createTranslator } from '../../locales/translator';
 import { answerText } from '../../questions/answerText';
 import { locateContainers } from '../../stores/fill/layout';
@@ -27,7 +27,7 @@ function translatorFor({ definition, language }, translator) {
   const follows =
     code !== translator.language &&
     matchLanguage(definition.languages, translator.language) &&
-    INTERFACE_LANGUAGES.some((offered) => offered.code === code);
+    isShipped(code);
   return follows ? createTranslator(code) : translator;
 }
 

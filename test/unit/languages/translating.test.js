@@ -27,6 +27,18 @@ test('a downloaded sheet reads back whole', () => {
   expect([Object.keys(strings).length, problems, unknown]).toEqual([total, [], []]);
 });
 
+test("the enumerator's strings come first in the sheet, and are marked", () => {
+  const rows = translationRows('fr', { 'common.next': 'Après' });
+  const rowOf = (key) => rows.find(([first]) => first === key);
+  const screens = rows.map((row) => row[3]);
+  expect(['common.next', 'common.back', 'common.add'].map(rowOf)).toEqual([
+    ['common.next', 'Next', 'Après', 'enumerator'],
+    ['common.back', 'Back', 'Retour', 'enumerator'],
+    ['common.add', 'Add', '', 'dashboard'],
+  ]);
+  expect(screens.lastIndexOf('enumerator')).toBeLessThan(screens.indexOf('dashboard'));
+});
+
 test('a broken placeholder is reported by its row, in a sheet as people rearrange it', () => {
   const read = readBack([
     ['Lao strings'],
