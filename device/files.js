@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { appendTo } from './appendTo';
 import { tempFiles } from './tempFiles';
 
 // A move that overwrites deletes its target first. So a new file is written as PARTIAL and
@@ -44,13 +45,15 @@ export const files = {
   /** Replaces the file with a text or bytes, wholly or not at all. */
   async write(path, content) {
     const partial = withFolder(fileAt(path + PARTIAL));
-    partial.write(content);
+    const isText = typeof content === 'string';
+    partial.write(isText ? content : '');
+    if (!isText) appendTo(partial, content);
     partial.moveSync(fileAt(path + WHOLE), { overwrite: true });
     settled(path);
   },
 
   async append(path, bytes) {
-    withFolder(settled(path)).write(bytes, { append: true });
+    appendTo(withFolder(settled(path)), bytes);
   },
 
   /** Moves a capture in from the cache folder, which the system may empty. */
@@ -85,12 +88,13 @@ export const files = {
     if (url.startsWith(Paths.cache.uri)) tempFiles.remove(url);
   },
 
-  /** The names of the files directly in a folder. */
+  /** The names in a folder that holds only files. */
   async list(path) {
     const folder = folderAt(path);
-    const names = (folder.exists ? folder.list() : [])
-      .filter((entry) => entry instanceof File && !entry.name.endsWith(PARTIAL))
-      .map(({ name }) => (name.endsWith(WHOLE) ? name.slice(0, -WHOLE.length) : name));
+    // Not `list()`, which parses a URL and makes a native object for each of thousands.
+    const names = (folder.exists ? folder.info().files : [])
+      .filter((name) => !name.endsWith(PARTIAL))
+      .map((name) => (name.endsWith(WHOLE) ? name.slice(0, -WHOLE.length) : name));
     return [...new Set(names)];
   },
 

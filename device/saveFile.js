@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { appendTo } from './appendTo';
 
 /** Hands a file to the user. `parts` is any iterable, async or not, of texts or bytes. */
 export async function saveFile({ name, mime, parts }) {
@@ -8,6 +9,6 @@ export async function saveFile({ name, mime, parts }) {
   if (folder.exists) folder.delete();
   const file = new File(folder, name.replace(/[/\\:*?"<>|%#]/g, '_'));
   file.create({ intermediates: true });
-  for await (const part of parts) file.write(part, { append: true });
+  for await (const part of parts) appendTo(file, part);
   await shareAsync(file.uri, { mimeType: mime });
 }

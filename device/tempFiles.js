@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { v4 as uuid } from 'uuid';
 import { extensionOf } from '../utils/extensionOf';
+import { appendTo } from './appendTo';
 
 let folder;
 
@@ -21,7 +22,7 @@ export const tempFiles = {
     const file = newFile(mime);
     file.create();
     try {
-      for await (const part of parts) file.write(part, { append: true });
+      for await (const part of parts) appendTo(file, part);
     } catch (error) {
       file.delete();
       throw error;
