@@ -5,17 +5,20 @@ import { AppError } from '../utils/AppError';
 const FIX_INTERVAL_MS = 1000;
 const DELIVERY_JITTER_MS = 2000;
 
+const isApproximate = ({ android, ios }) =>
+  android?.accuracy === 'coarse' || ios?.accuracy === 'reduced';
+
 /** Throws location_denied, location_approximate or location_off. With `ask` it may prompt. */
 export async function requireLocationAccess({ ask }) {
-  const { status, android, ios } = await (ask
-    ? Location.requestForegroundPermissionsAsync()
-    : Location.getForegroundPermissionsAsync());
+  let access = await Location.getForegroundPermissionsAsync();
+  // Android leaves the app for a moment, and closes the keyboard, even with nothing to ask.
+  if (ask && (access.status !== 'granted' || isApproximate(access)))
+    access = await Location.requestForegroundPermissionsAsync();
   // With location switched off, iOS reports the permission as denied too.
   if (!(await Location.hasServicesEnabledAsync())) throw new AppError('location_off');
-  if (status === 'undetermined' && !ask) return;
-  if (status !== 'granted') throw new AppError('location_denied');
-  if (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced')
-    throw new AppError('location_approximate');
+  if (access.status === 'undetermined' && !ask) return;
+  if (access.status !== 'granted') throw new AppError('location_denied');
+  if (isApproximate(access)) throw new AppError('location_approximate');
 }
 
 export const openLocationSettings = ({ code }) =>

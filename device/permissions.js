@@ -13,7 +13,11 @@ const CALLS = {
 export const checkAccess = async (kind) => (await CALLS[kind].check()).status;
 
 /** The same, after asking the user if the system still lets us. */
-export const askAccess = async (kind) => (await CALLS[kind].ask()).status;
+export async function askAccess(kind) {
+  // Android leaves the app for a moment even when there is nothing to ask.
+  if ((await checkAccess(kind)) === 'granted') return 'granted';
+  return (await CALLS[kind].ask()).status;
+}
 
 /** Calls back when access may have changed, as on return from the settings. Returns how to stop. */
 export function watchAccess(kind, listener) {
