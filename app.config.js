@@ -25,6 +25,7 @@ export default {
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
     './plugins/withLargeAsyncStorage.cjs',
+    './plugins/withoutCloudBackup.cjs',
     ['expo-localization', { supportsRTL: true }],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     [
