@@ -7,3 +7,6 @@ export function watchNetwork(listener) {
   report();
   return () => watching.abort();
 }
+
+/** Only a phone needs it: in a browser Firestore hears of that by itself. */
+export function onReconnect() {}

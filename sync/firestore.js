@@ -1,4 +1,5 @@
 import * as sdk from 'firebase/firestore';
+import { onReconnect } from '../device/network';
 import { app, emulators } from '../firebase';
 import { fromFirebase, rethrow } from './firebaseErrors';
 
@@ -6,6 +7,9 @@ import { fromFirebase, rethrow } from './firebaseErrors';
 export { sdk };
 export const db = sdk.getFirestore(app);
 if (emulators) sdk.connectFirestoreEmulator(db, emulators.host, emulators.firestore);
+
+// Left to its back-off, the SDK would go on refusing reads for up to a minute and a half.
+onReconnect(() => Promise.all([sdk.disableNetwork(db), sdk.enableNetwork(db)]));
 
 // A cursor that has been stored holds its timestamp as plain numbers.
 const revived = (value) =>
