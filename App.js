@@ -15,7 +15,7 @@ import { watchOrgLanguages, restoreOrgLanguages } from './stores/orgLanguages';
 import { restoreSession, watchSignIn } from './stores/session';
 import { restoreSettings } from './stores/settings';
 import { useLoad } from './stores/useLoad';
-import { fontFiles } from './theme';
+import { fontFiles, isDark } from './theme';
 
 const restore = () => Promise.all([restoreSettings(), restoreSession()]).then(restoreOrgLanguages);
 
@@ -43,7 +43,7 @@ function Starting() {
 export default function App() {
   return (
     <SafeAreaProvider>
-      <StatusBar />
+      <StatusBar style={isDark ? 'light' : 'dark'} />
       <CrashBoundary>
         <Starting />
       </CrashBoundary>

@@ -4,15 +4,20 @@ import { useTranslator } from '../stores/settings';
 import { colors, RADIUS, shared, space } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useCoveredEdges } from './useCoveredEdges';
+import { useModalTurn } from './useModalTurn';
 
 /** Open for as long as it is rendered. iOS shows one at a time, so close it before the next. */
 export default function Dialog({ title, onClose, actions, width = 480, scroll = true, children }) {
   const { t } = useTranslator();
   const screen = useWindowDimensions();
+  // The library's own `avoidKeyboard` does nothing on Android.
+  const { top, bottom } = useCoveredEdges();
+  if (!useModalTurn()) return null;
+
   return (
     <Modal
       isVisible
-      avoidKeyboard
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={1}
@@ -22,7 +27,7 @@ export default function Dialog({ title, onClose, actions, width = 480, scroll = 
       deviceHeight={screen.height}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      style={styles.modal}
+      style={[styles.modal, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}
     >
       <View style={[styles.dialog, { maxWidth: width }]}>
         <View style={[shared.row, styles.header]}>

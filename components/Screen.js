@@ -1,8 +1,10 @@
-import { HeaderHeightContext } from '@react-navigation/elements';
-import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { createContext, useContext } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, shared, space } from '../theme';
+import { useCoveredEdges } from './useCoveredEdges';
+
+// A preview is a screen within a screen, which is clear of the edges already.
+const IsNested = createContext(false);
 
 /**
  * A screen's body, clear of the keyboard and the system bars, with an optional `footer` that
@@ -10,15 +12,13 @@ import { colors, shared, space } from '../theme';
  * itself. Other props go to the ScrollView.
  */
 export default function Screen({ wide, scroll = true, padded = true, footer, children, ...props }) {
-  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const isNested = useContext(IsNested);
+  const { bottom, side } = useCoveredEdges();
   const content = [padded && styles.padded, !wide && shared.column];
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={headerHeight}
-      style={shared.fill}
-    >
-      <SafeAreaView edges={['left', 'right', 'bottom']} style={shared.fill}>
+    <View style={[shared.fill, !isNested && { paddingBottom: bottom, paddingHorizontal: side }]}>
+      <IsNested value>
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -35,8 +35,8 @@ export default function Screen({ wide, scroll = true, padded = true, footer, chi
             <View style={[styles.actions, !wide && shared.column]}>{footer}</View>
           </View>
         )}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      </IsNested>
+    </View>
   );
 }
 

@@ -1,7 +1,9 @@
-import { Text as NativeText } from 'react-native';
+import { Platform, Text as NativeText } from 'react-native';
 import { colors, typography } from '../theme';
 
 const HEADING_LEVELS = { title: 1, heading: 2 };
+// iOS mirrors 'left' in a right-to-left layout, and otherwise goes by the phone's language.
+const TO_START = Platform.select({ ios: { textAlign: 'left' } });
 
 /** `variant` names a style of `typography`, and `color` one of `colors`. */
 export default function Text({ variant = 'body', color = 'text', style, ...props }) {
@@ -9,7 +11,7 @@ export default function Text({ variant = 'body', color = 'text', style, ...props
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[typography[variant], { color: colors[color] }, style]}
+      style={[typography[variant], TO_START, { color: colors[color] }, style]}
       {...props}
     />
   );

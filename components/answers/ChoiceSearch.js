@@ -1,12 +1,12 @@
 import { startTransition, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { labelOf } from '../../questions/choices';
 import { useTranslator } from '../../stores/settings';
 import { colors, shared, space, TOUCH_TARGET, typography } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
+import { useCoveredEdges } from '../useCoveredEdges';
 import { useChoiceMatches } from './useChoiceMatches';
 
 const SearchIcon = () => <Icon name="search" />;
@@ -26,7 +26,7 @@ function Done() {
 export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props }) {
   const { choices, label, invalid } = props;
   const { t, formatNumber } = useTranslator();
-  const insets = useSafeAreaInsets();
+  const { top, bottom } = useCoveredEdges();
   const [isOpen, setOpen] = useState(false);
   const [query, setQuery] = useState('');
   const { matches, showMore } = useChoiceMatches(props, isOpen, query);
@@ -56,7 +56,7 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
         'aria-label': `${label}: ${summary}`,
         'aria-expanded': isOpen,
       }}
-      modalProps={{ 'aria-label': label }}
+      modalProps={{ 'aria-label': label, supportedOrientations: ['portrait', 'landscape'] }}
       searchTextInputProps={{
         'aria-label': t('common.search'),
         placeholder: t('common.search'),
@@ -86,10 +86,7 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
       style={[shared.input, invalid && shared.invalid]}
       textStyle={[typography.body, styles.text]}
       searchContainerStyle={styles.bar}
-      modalContentContainerStyle={[
-        styles.sheet,
-        { paddingTop: insets.top, paddingBottom: insets.bottom },
-      ]}
+      modalContentContainerStyle={[styles.sheet, { paddingTop: top, paddingBottom: bottom }]}
     />
   );
 }
