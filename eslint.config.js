@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { HERMES_LACKS } from './test/support/phone/hermes.js';
 
 const VIEWS = ['navigation', 'screens', 'components', 'questions'];
 const APP = [...VIEWS, 'stores', 'sync', 'models', 'device', 'map', 'utils', 'locales'];
@@ -40,6 +41,21 @@ const untranslated = [
   ),
 ].map((selector) => ({ selector, message: 'Words that a user sees go through t().' }));
 
+const NOT_ON_PHONES = { message: "A phone's JavaScript engine, Hermes, lacks it." };
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...[...HERMES_LACKS.globals, 'Buffer'].map((name) => ({ name, ...NOT_ON_PHONES })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...HERMES_LACKS.methods.map((property) => ({ property, ...NOT_ON_PHONES })),
+    ...Object.entries(HERMES_LACKS.members).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, ...NOT_ON_PHONES })),
+    ),
+  ],
+};
+
 export default defineConfig(
   globalIgnores(['.local', '.expo', 'dist', 'android', 'ios', '**/generated']),
   js.configs.recommended,
@@ -62,6 +78,12 @@ export default defineConfig(
   {
     files: APP.map((folder) => `${folder}/**`),
     rules: banPackages('^firebase(/|$)', 'Only sync/ talks to Firebase.'),
+  },
+  {
+    files: [...APP, 'functions/{engine,contract}'].map((folder) => `${folder}/**`),
+    // On a phone device/hashFile.native.js brings a digest of its own.
+    ignores: ['**/*.web.js', 'map/page/**', 'functions/contract/fileHash.js'],
+    rules: hermesRules,
   },
   {
     files: VIEWS.map((folder) => `${folder}/**`),

@@ -22,11 +22,7 @@ const onPhone = (platform, { watchPlugins, ...preset }) => ({
   modulePathIgnorePatterns,
   transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [`/node_modules/(?!${PHONE_MODULES})`],
-  setupFiles: [
-    '<rootDir>/test/support/nodeNetwork.js',
-    ...preset.setupFiles,
-    '<rootDir>/test/support/phoneSetup.js',
-  ],
+  setupFiles: [...preset.setupFiles, '<rootDir>/test/support/phoneSetup.js'],
 });
 
 export default {

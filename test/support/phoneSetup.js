@@ -1,15 +1,24 @@
+import { AbortController, AbortSignal } from 'abort-controller/dist/abort-controller';
+import { installAbortSignalPatch } from 'expo/src/winter/AbortSignal';
 import 'react-native-gesture-handler/jestSetup';
-import { nodeNetwork } from './nodeNetwork';
+import { shrinkToHermes } from './phone/hermes';
+import * as mockNativeFetch from './phone/nativeFetch';
+import { netInfo as mockNetInfo, XMLHttpRequest } from './phone/radio';
 import './phoneCapture';
 import './phoneMap';
 
-Object.assign(globalThis, nodeNetwork);
+shrinkToHermes();
+// As React Native and Expo set them up on a phone.
+Object.assign(globalThis, {
+  XMLHttpRequest,
+  AbortController,
+  AbortSignal: installAbortSignalPatch(AbortSignal),
+});
 
+jest.mock('expo/src/winter/fetch/ExpoFetchModule', () => mockNativeFetch);
+jest.mock('@react-native-community/netinfo', () => mockNetInfo);
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock(
   'react-native-safe-area-context',
@@ -20,14 +29,15 @@ jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   default: { expoConfig: require('../../app.config').default },
 }));
-// On Android these are looked up as soon as Form fill is imported.
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({}));
-jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({}));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./phone/Modal'));
+jest.mock('expo-sharing/build/SharingNativeModule', () => require('./phone/system').sharingModule);
 jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
-  () => ({}),
+  'expo-document-picker/build/ExpoDocumentPicker',
+  () => require('./phone/system').documentPickerModule,
 );
-jest.mock(
-  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
-  () => ({}),
-);
+for (const picker of ['Date', 'Time', 'MaterialDate', 'MaterialTime']) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${picker}Picker`,
+    () => require('./phone/system').androidPicker,
+  );
+}

@@ -10,8 +10,6 @@ import '../../../screens/dashboard/FormBuilder';
 import { readVersion } from '../../../stores/versions';
 import { launchApp, newFieldTeam, press, signIn, type } from '../../support/phoneApp';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const KEYBOARD = { endCoordinates: { screenY: 380, height: 260 } };
 
 const openTab = async (name) => fireEvent.press(await screen.findByRole('tab', { name }));
