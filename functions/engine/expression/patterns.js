@@ -1,6 +1,6 @@
+import { RE2JS, RE2JSException } from 're2js';
 import { Flaw } from '../Flaw.js';
 import { LIMITS } from '../limits.js';
-import loadRe2 from './loadRe2.cjs';
 
 // A pattern built from answers is new at each keystroke, so the cache cannot keep them all.
 const MOST_CACHED = 100;
@@ -10,7 +10,6 @@ function compile(pattern) {
   const { patternLength, patternSteps } = LIMITS;
   const tooLarge = new Flaw('pattern_too_large', { limit: patternLength, steps: patternSteps });
   if (pattern.length > patternLength) return { flaw: tooLarge, steps: 0 };
-  const { RE2JS, RE2JSException } = loadRe2();
   try {
     const program = RE2JS.compile(RE2JS.translateRegExp(pattern), RE2JS.LOOKBEHINDS);
     const steps = program.programSize();
