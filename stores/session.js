@@ -25,7 +25,7 @@ export function saveSession(session) {
 }
 
 /** Does nothing if that user has signed out in the meantime. */
-export async function updateSession(userId, changes) {
+async function updateSession(userId, changes) {
   const session = getSession();
   if (session?.user.id === userId) await saveSession({ ...session, ...changes });
 }
