@@ -62,3 +62,17 @@ test('Arabic mirrors the layout', async ({ org, openPhone }) => {
   await expect(page).toHaveURL('/home');
   await expect.poll(lastLinkAt).toBeLessThan(100);
 });
+
+test("the first start is in the device's language, and a choice at Sign in lasts", async ({
+  openPhone,
+}) => {
+  const page = await openPhone(null, { locale: 'fr-SN' });
+  await page.goto('/');
+  await expect(button(page, 'Se connecter')).toBeVisible();
+  await expect(text(page, 'Traduit par un modèle d’IA.')).toBeVisible();
+
+  await page.getByLabel('Langue de l’appli').selectOption({ label: 'Kiswahili' });
+  await expect(button(page, 'Ingia')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Ingia')).toBeVisible();
+});
