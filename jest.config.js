@@ -31,6 +31,7 @@ export default {
   projects: [
     ...['unit', 'server', 'rules', 'faults'].map(onNode),
     onPhone('android', android),
-    onPhone('ios', ios),
+    // A sample's documents have fixed ids, so only one platform can open it at a time.
+    { ...onPhone('ios', ios), testPathIgnorePatterns: ['/test/phone/formats/'] },
   ],
 };

@@ -25,7 +25,7 @@ const accounts = (path, body, token) =>
   post(`${authUrl}/identitytoolkit.googleapis.com/v1/${path}?key=demo-key`, body, token);
 
 /** Signs in to the emulators, making the account if it is new. `call` runs a server action. */
-export async function openAccount({ email, name, verified = true }) {
+export async function openAccount({ id, email, name, verified = true }) {
   const { users } = await accounts(
     `projects/${PROJECT_ID}/accounts:lookup`,
     { email: [email] },
@@ -33,7 +33,7 @@ export async function openAccount({ email, name, verified = true }) {
   );
   if (!users) {
     const account = { email, password: PASSWORD, displayName: name, emailVerified: verified };
-    await accounts(`projects/${PROJECT_ID}/accounts`, account, OWNER_TOKEN);
+    await accounts(`projects/${PROJECT_ID}/accounts`, { ...account, localId: id }, OWNER_TOKEN);
   }
   const { localId, idToken } = await accounts('accounts:signInWithPassword', {
     email,

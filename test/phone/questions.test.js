@@ -2,8 +2,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { QUESTION_TYPES } from '../../questions/registry';
-// Loaded ahead, since compiling it on demand would use up the time of a step.
-import '../../screens/field/FormFill';
 import { useField } from '../../stores/field';
 import { CAPTURE_FORM } from '../support/capture/form';
 import { readCapture } from '../support/capture/hardware';

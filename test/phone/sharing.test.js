@@ -3,7 +3,6 @@ import { unzipSync } from 'fflate';
 import { unpackDefinition } from '../../functions/contract/packedDefinition.js';
 // Loaded ahead, since compiling them on demand would use up the time of a step.
 import '../../screens/dashboard/FormBuilder';
-import '../../screens/field/FormFill';
 import { signOut } from '../../stores/account';
 import '../../utils/xlsform';
 import { documentsOf } from '../support/emulatorDocuments.js';

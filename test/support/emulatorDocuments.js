@@ -14,13 +14,13 @@ async function call(method, input) {
   return response.json();
 }
 
+const entryOf = ({ name, fields }) => [name.slice(ROOT.length + 1), fields];
+
 /** `[path, fields]` for the documents of the collections with that name, at any depth. */
 async function find(collectionId, query) {
   const from = [{ collectionId, allDescendants: true }];
   const results = await call('runQuery', { structuredQuery: { from, ...query } });
-  return results
-    .filter(({ document }) => document)
-    .map(({ document }) => [document.name.slice(ROOT.length + 1), document.fields]);
+  return results.filter(({ document }) => document).map(({ document }) => entryOf(document));
 }
 
 export async function documentsOf(orgId, collection) {
@@ -31,3 +31,25 @@ export async function documentsOf(orgId, collection) {
   };
   return (await find(collection, { where: { fieldFilter } })).map(([, fields]) => fields);
 }
+
+/** The fields, by path, of the documents of those collections that `isWanted(path, orgId)`. */
+export async function pickDocuments(collections, isWanted) {
+  const select = { fields: [{ fieldPath: 'org_id' }] };
+  const found = await Promise.all(collections.map((name) => find(name, { select })));
+  const documents = found
+    .flat()
+    .filter(([path, fields]) => isWanted(path, fields?.org_id?.stringValue))
+    .map(([path]) => `${ROOT}/${path}`);
+  const whole = documents.length ? await call('batchGet', { documents }) : [];
+  return Object.fromEntries(whole.map((result) => entryOf(result.found)).sort());
+}
+
+export const replaceDocuments = (oldPaths, documents) =>
+  call('commit', {
+    writes: [
+      ...oldPaths.filter((path) => !documents[path]).map((path) => ({ delete: `${ROOT}/${path}` })),
+      ...Object.entries(documents).map(([path, fields]) => ({
+        update: { name: `${ROOT}/${path}`, fields },
+      })),
+    ],
+  });

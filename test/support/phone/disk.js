@@ -20,3 +20,8 @@ export async function writeDisk({ records, files }) {
     file.write(content);
   }
 }
+
+export async function eraseDisk() {
+  await AsyncStorage.clear();
+  for (const entry of Paths.document.list()) entry.delete();
+}

@@ -10,8 +10,6 @@ export async function startProcess(disk = { records: {}, files: {} }) {
   const { deleteApp, getApp } = require('firebase/app');
   const { readDisk, writeDisk } = require('./disk');
   const { launchApp, ...user } = require('./user');
-  // Loaded ahead, since compiling it on demand would use up the time of a step.
-  require('../../../screens/field/FormFill');
 
   await writeDisk(disk);
   const screen = launchApp();
