@@ -1,9 +1,11 @@
+import { webUrl } from '../scripts/lib/environment.js';
 import { CapturePage } from './pages/CapturePage.js';
 import { FillPage } from './pages/FillPage.js';
 import { HomePage } from './pages/HomePage.js';
 import { button, goOffline, text } from './support/browser.js';
 import { expect, test } from './support/fixtures.js';
 import { ask, formOf, receivedAnswers, startInterview, TITLE } from './support/interviews.js';
+import { showBarcode } from './support/showBarcode.js';
 
 /** Ends the tab with no chance to clean up, then opens its draft from Home in a new one. */
 async function killAndResume(page) {
@@ -71,19 +73,16 @@ test('a failed save is shown at once, and holds the interview open', async ({ or
   await fill.type('Name', 'An');
   await fill.saved();
 
-  const freeTheDisk = await page.evaluateHandle(() => {
-    const { setItem } = Storage.prototype;
-    const { put } = IDBObjectStore.prototype;
-    Storage.prototype.setItem = IDBObjectStore.prototype.put = function full() {
-      this.transaction?.abort();
-      throw new DOMException('No room', 'QuotaExceededError');
-    };
-    return () => {
-      Object.assign(Storage.prototype, { setItem });
-      Object.assign(IDBObjectStore.prototype, { put });
-    };
-  });
-  await fill.type('Name', 'Anan');
+  const devTools = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize) =>
+    devTools.send('Storage.overrideQuotaForOrigin', { origin: webUrl, quotaSize });
+  await setQuota(1);
+  // Chromium remembers its free room for half a minute.
+  await expect(async () => {
+    await fill.type('Name', 'Ana');
+    await fill.type('Name', 'Anan');
+    await expect(fill.error).toBeVisible({ timeout: 1000 });
+  }).toPass();
   await expect(fill.error).toContainText('Not saved. This device is out of storage.');
   await expect(text(page, /^Saved$/)).toHaveCount(0);
 
@@ -93,7 +92,7 @@ test('a failed save is shown at once, and holds the interview open', async ({ or
   await button(fill.dialog, 'Cancel').click();
   await expect(text(page, 'Draft saved')).toHaveCount(0);
 
-  await freeTheDisk.evaluate((free) => free());
+  await setQuota(undefined);
   await button(page, 'Retry').click();
   await fill.saved();
   await page.reload();
@@ -110,6 +109,7 @@ test('removing B from a roster leaves A and C their own photos', async ({ org, o
   for (const name of ['A', 'B', 'C']) {
     await fill.addEntry();
     await fill.answer('Name', name);
+    await showBarcode(page, 'QRCode', name);
     await new CapturePage(page).takePhoto(`Picture of ${name}`);
     photos[name] = await shownPhoto();
     await fill.next();
