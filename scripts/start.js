@@ -2,6 +2,7 @@ import { onStop, runCommand } from './lib/command.js';
 import { startEmulators } from './lib/emulators.js';
 import { localPath, ports, webUrl } from './lib/environment.js';
 import { prepareProject } from './lib/install.js';
+import { printMails } from './lib/mail.js';
 import { requireFreePorts, requireJava } from './lib/requirements.js';
 import { serveWeb } from './lib/webServer.js';
 
@@ -22,8 +23,9 @@ async function start() {
   await seeding;
   console.log(`\nOpen ${webUrl} and sign in with the password ${DEMO_PASSWORD} as:`);
   for (const email of DEMO_EMAILS) console.log(`  ${email}`);
-  console.log('\nCtrl-C stops everything and keeps the data.');
-  await emulators.stayRunning();
+  console.log('\nNo mail is sent: the links of invitations and password resets appear here.');
+  console.log('Ctrl-C stops everything and keeps the data.');
+  await Promise.all([emulators.stayRunning(), printMails()]);
 }
 
 runCommand(start, { interruptedCode: 0 });

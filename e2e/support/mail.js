@@ -1,9 +1,4 @@
-import { authUrl, PROJECT_ID } from '../../scripts/lib/environment.js';
+import { emulatorMails } from '../../scripts/lib/mail.js';
 
-/** The mails that the Auth emulator would have sent to an address, oldest first. */
-export async function mailsTo(address) {
-  const { oobCodes } = await (
-    await fetch(`${authUrl}/emulator/v1/projects/${PROJECT_ID}/oobCodes`)
-  ).json();
-  return oobCodes.filter(({ email }) => email === address.toLowerCase());
-}
+export const mailsTo = async (address) =>
+  (await emulatorMails()).filter(({ email }) => email === address.toLowerCase());
