@@ -29,6 +29,8 @@ export function shrinkToHermes() {
     [globalThis, HERMES_LACKS.globals],
     ...Object.entries(HERMES_LACKS.members).map(([name, members]) => [globalThis[name], members]),
     ...[Array, Intl.DateTimeFormat].map(({ prototype }) => [prototype, HERMES_LACKS.methods]),
+    // SheetJS and unzipit take another path when they find themselves in Node.
+    [process.versions, ['node']],
     [iterators, Object.getOwnPropertyNames(iterators)],
   ];
   for (const [holder, names] of lacks) for (const name of names) delete holder[name];
