@@ -64,6 +64,14 @@ export default function NodeFields({ kind }) {
     has('calculation') && kind !== 'calculate' && (
       <ExpressionField key="calculation" field="calculation" />
     ),
+    has('trigger') && (
+      <ExpressionField
+        key="trigger"
+        field="trigger"
+        example="${age}"
+        hint={t('builder.triggerHint')}
+      />
+    ),
     has('appearance') && <ValueField key="appearance" field="appearance" />,
   ];
 

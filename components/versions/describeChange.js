@@ -4,7 +4,7 @@ import { nameOfField, nameOfKind } from '../builder/names';
 const MOST_NAMED = 8;
 const LOGIC_FIELDS = [
   ...['relevant', 'required', 'read_only', 'constraint', 'min', 'max', 'default', 'calculation'],
-  ...['choice_filter', 'repeat_count', 'max_repeats'],
+  ...['trigger', 'choice_filter', 'repeat_count', 'max_repeats'],
 ];
 const TONES = { added: 'success', removed: 'danger' };
 

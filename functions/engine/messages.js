@@ -44,8 +44,8 @@ const EXPRESSIONS = {
     'Conditions in [ ] are not supported. Use if() in a calculation inside the repeat, then sum() or join() it.',
   bare_name: "Write %{instead} for a question, or '%{text}' for text.",
   unknown_function: 'There is no function %{name}().',
-  lookup_function:
-    '%{name}() is not supported. Put the data in a choice list, and use a choice filter or jr:choice-name().',
+  needs_list_name: "Argument 1 of %{name}() must be a list's name in quotes, as in 'towns'.",
+  bad_lookup: "Look up a value as in instance('towns')/root/item[name = ${town}]/label.",
   argument_count: '%{name}() has the wrong number of arguments. It takes %{expected}.',
   needs_reference: 'Argument %{number} of %{name}() must be a key, as in ${age}.',
   needs_parent: 'Write position(..) for the number of the current repeat.',
@@ -73,8 +73,8 @@ const FORMS = {
   unknown_key: 'There is no question with the key “%{key}”.',
   cycle: 'This logic is circular: %{path}.',
   not_in_repeat: '“%{key}” is not inside a repeat called “%{repeat}”.',
-  has_no_choices: '“%{key}” is not a question with choices.',
   no_calculation: 'A calculated value needs a calculation.',
+  bad_trigger: 'A trigger names questions that are answered, as in ${age} or ${age}, ${born}.',
   min_above_max: 'The minimum, %{min}, is above the maximum, %{max}.',
   bad_max_repeats: '“Most repeats” must be a whole number from 1 to %{limit}.',
   unknown_list: 'There is no choice list “%{list}”.',
@@ -92,7 +92,10 @@ const WARNINGS = {
   missing_translation: 'A translation is missing: %{languages}.',
   missing_choice_translation: 'Some choices, rows or columns lack a translation: %{languages}.',
   unknown_choice: '“%{value}” is not a choice of “%{key}”.',
-  unknown_column: 'The choices have no column “%{column}”, so the filter reads it as empty.',
+  unknown_column: 'The choices have no column “%{column}”, so it reads as empty.',
+  column_not_numeric:
+    'The filter needs numbers in the column “%{column}”, and “%{value}” is not one. Write them as in 1234.5.',
+  has_no_choices: '“%{key}” has no choices, so jr:choice-name() gives a blank for it.',
   count_of_choices: 'count() counts repeats. For the number of choices made, use count-selected().',
   bad_default: 'The default does not fit this question, so it is left out.',
 };

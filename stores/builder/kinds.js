@@ -8,7 +8,7 @@ const SHOWN = ['label', 'hint', 'guidance_hint', 'relevant', 'appearance'];
 const ASKED = [
   ...SHOWN,
   ...['required', 'required_msg', 'read_only', 'constraint', 'constraint_msg'],
-  ...['default', 'calculation', 'baseline'],
+  ...['default', 'calculation', 'trigger', 'baseline'],
 ];
 const UNASKED = ['label', 'relevant', 'baseline'];
 const CHOICES = ['choices', 'list', 'choice_filter'];
@@ -23,7 +23,7 @@ const FIELDS = {
   table: [...ASKED, 'rows', 'columns'],
   geopoint: [...ASKED, 'allow_placing'],
   map_area: [...ASKED, 'shape'],
-  calculate: [...UNASKED, 'calculation'],
+  calculate: [...UNASKED, 'calculation', 'trigger'],
   hidden: [...UNASKED, 'default'],
 };
 

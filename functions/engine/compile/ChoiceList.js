@@ -32,6 +32,14 @@ export class ChoiceList {
     this.scanned = null;
     this.byText = null;
     this.byNumber = null;
+    this.columns = null;
+  }
+
+  /** The column that a lookup means, in any letter case. Import renames one called `value`. */
+  columnNamed(written) {
+    this.columns ??= new Set(this.choices.flatMap(Object.keys));
+    const plain = written.toLowerCase().replace(/[\s_]+/g, '_');
+    return [`${plain}_column`, written].find((name) => this.columns.has(name)) ?? plain;
   }
 
   /** Maps each text in a column, or each number, to the positions that have it. */

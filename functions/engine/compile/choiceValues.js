@@ -48,7 +48,7 @@ export function checkChoiceValues(build) {
     if (!list.hasTwins || build.definition.allow_choice_duplicates === true) return;
     const { all, identical, columns } = twinsIn(list);
     const tellsApart = filter?.parts.some(
-      ({ kind, name }) => kind === 'column' && columns.has(name),
+      (part) => part.kind === 'column' && !part.list && columns.has(part.name),
     );
     report('duplicate_choice', tellsApart ? identical : all, asked, key);
   }

@@ -29,6 +29,7 @@ function holdsItsKind(build, key, field, value) {
     case 'relevant':
     case 'constraint':
     case 'calculation':
+    case 'trigger':
     case 'choice_filter':
     case 'instance_name':
     case 'list':

@@ -48,6 +48,10 @@ export function addSharedLists(build) {
   }
 }
 
+/** The shared list that a lookup names: a file's, or else the one of that name. */
+export const listNamed = ({ lists }, name) =>
+  lists.get(`${name.toLowerCase().replace(/\.csv$/, '')}.csv`) ?? lists.get(name);
+
 /** The list of a question or a table's column, or null where it has a problem. */
 export function listFor(build, { question }, key) {
   const name = question.list;

@@ -8,6 +8,7 @@ import { compilePattern } from '../expression/patterns.js';
 import { Flaw } from '../Flaw.js';
 import { isMissing, isText } from '../json.js';
 import { LIMITS } from '../limits.js';
+import { listNamed } from './lists.js';
 import { createNode } from './nodes.js';
 
 function callFlaw(build, { name, args, position }) {
@@ -16,8 +17,6 @@ function callFlaw(build, { name, args, position }) {
     build.spend(steps, LIMITS.formPatternSteps, 'too_many_patterns');
     return flaw && new Flaw(flaw.code, flaw.params, { position });
   }
-  if (name === 'jr:choice-name' && !args[1].target.type?.hasChoices)
-    return new Flaw('has_no_choices', { key: args[1].key }, { position });
   if (name !== 'indexed-repeat') return null;
   const [{ key, target }, ...others] = args;
   const stray = others.find(
@@ -48,6 +47,12 @@ function link(build, text, isFilter) {
       isVolatile ||= FUNCTIONS.get(part.name).isVolatile === true;
     } else if (kind === 'position') {
       isVolatile = true;
+    } else if (kind === 'list') {
+      part.target = listNamed(build, part.name);
+      if (!part.target) flaws.unshift(new Flaw('unknown_list', { list: part.name }, { position }));
+    } else if (kind === 'column' && part.list) {
+      part.name = listNamed(build, part.list.name)?.columnNamed(part.name);
+      isVolatile ||= part.name === 'label';
     }
   }
   return flaws.length > 0 ? { flaws } : { tree, parts, isVolatile };
@@ -71,6 +76,19 @@ function expressionIn(build, node, field) {
   return null;
 }
 
+function compileTrigger(build, node) {
+  const { trigger } = node.question;
+  const report = (...flaw) => build.report(node.key, 'trigger', new Flaw(...flaw));
+  node.onTrigger = expressionIn(build, node, 'calculation');
+  if (/[^\s,]/.test(trigger.replace(REFERENCE, ''))) return report('bad_trigger');
+  for (const [, isLastSaved, key] of trigger.matchAll(REFERENCE)) {
+    const source = build.form.byKey.get(key);
+    if (!source) report('unknown_key', { key });
+    else if (isLastSaved || !source.type?.isAsked) report('bad_trigger', { key });
+    else (source.triggered ??= []).push(node);
+  }
+}
+
 function compileNode(build, node) {
   const { question } = node;
   if (question.relevant) node.relevant = expressionIn(build, node, 'relevant');
@@ -80,13 +98,15 @@ function compileNode(build, node) {
 
   if (question.required) node.required = expressionIn(build, node, 'required');
   if (question.constraint) node.constraint = expressionIn(build, node, 'constraint');
-  if (question.calculation) node.calculation = expressionIn(build, node, 'calculation');
+  if (hasWords(question.trigger)) compileTrigger(build, node);
+  else if (question.calculation) node.calculation = expressionIn(build, node, 'calculation');
   if (node.type.hasChoices) node.filter = expressionIn(build, node, 'choice_filter');
   if (isText(question.default) && isComputedDefault(question.default))
     node.initial = expressionIn(build, node, 'default');
   if (
     question.type === 'calculate' &&
     !hasWords(question.calculation) &&
+    !hasWords(question.trigger) &&
     isMissing(question.default)
   )
     build.report(node.key, 'calculation', new Flaw('no_calculation'));

@@ -18,6 +18,7 @@ export const EXPRESSIONS = {
   readOnly: 'read_only',
   constraint: 'constraint',
   initial: 'default',
+  onTrigger: 'calculation',
 };
 
 export function createLevel(repeat) {
@@ -50,6 +51,9 @@ export const createNode = (question, parent, level) => ({
   initial: null,
   filter: null,
   count: null,
+  onTrigger: null,
+  // The questions that name this one as their trigger.
+  triggered: null,
   // False where nothing can make it read-only, which spares most answers that check.
   canLock: false,
   // The filter depends on its own answer, so it can refuse that answer but not blank it.

@@ -1,7 +1,7 @@
 import { isComputedDefault, TEXT_FIELDS } from '../definition/fields.js';
 import { hasWords } from '../definition/translate.js';
-import { toText } from '../expression/convert.js';
-import { OWN_COLUMNS } from '../expression/read.js';
+import { toNumber, toText } from '../expression/convert.js';
+import { OWN_COLUMNS, readColumn } from '../expression/read.js';
 import { Flaw } from '../Flaw.js';
 import { isMissing, isText } from '../json.js';
 import { memoize } from '../memoize.js';
@@ -58,6 +58,16 @@ function isAmongChoices({ list, type }, value) {
   return values.every((one) => list.has(one));
 }
 
+/** Each `[list, column]` that a part names. */
+function columnsReadBy({ kind, name, list, args }, node) {
+  if (kind === 'column') return [[list?.target ?? node.list, name]];
+  if (kind !== 'call' || name !== 'pulldata') return [];
+  const [{ target }, ...columns] = args.slice(0, 3);
+  return columns
+    .filter(({ value }) => isText(value))
+    .map(({ value }) => [target, target.columnNamed(value)]);
+}
+
 function checkLogic(node, { columnsIn }, warn) {
   for (const [name, field] of Object.entries(EXPRESSIONS)) {
     for (const part of node[name]?.parts ?? []) {
@@ -66,11 +76,35 @@ function checkLogic(node, { columnsIn }, warn) {
         warn(field, 'unknown_choice', { key: target.key, value }, { position: tested.position });
       if (part.kind === 'call' && part.name === 'count' && isOneSelection(part.args[0], node))
         warn(field, 'count_of_choices', {}, { position: part.position });
-      if (part.kind === 'column' && node.list && !columnsIn(node.list).has(part.name))
-        warn(field, 'unknown_column', { column: part.name }, { position: part.position });
+      if (part.kind === 'call' && part.name === 'jr:choice-name') {
+        const { key, target: named } = part.args[1];
+        if (!named.type?.hasChoices)
+          warn(field, 'has_no_choices', { key }, { position: part.position });
+      }
+      for (const [list, column] of columnsReadBy(part, node)) {
+        if (list && !columnsIn(list).has(column))
+          warn(field, 'unknown_column', { column }, { position: part.position });
+      }
     }
   }
 }
+
+/** A cell such as 12,500 is no number, so a filter such as `people > 1000` would pass it over. */
+function checkFilteredNumbers({ filter, list }, { nonNumberIn }, warn) {
+  for (const { kind, operators, args } of list && filter ? filter.parts : []) {
+    if (kind !== 'operation' || ['=', '!='].includes(operators[0])) continue;
+    for (const { name } of args.filter((arg) => arg.kind === 'column' && !arg.list)) {
+      const value = nonNumberIn(list)(name);
+      if (value) warn('choice_filter', 'column_not_numeric', { column: name, value });
+    }
+  }
+}
+
+const firstNonNumber = ({ choices }, column) =>
+  column !== 'label' &&
+  choices
+    .map((choice) => readColumn(choice, column))
+    .find((text) => text !== '' && Number.isNaN(toNumber(text)));
 
 function checkDefault(node, warn) {
   const given = node.question.default;
@@ -89,6 +123,7 @@ export function formWarnings(definition) {
   const facts = {
     languages,
     lackingIn: memoize(({ choices }) => languagesLacking(labelsOf(choices), languages)),
+    nonNumberIn: memoize((list) => memoize((column) => firstNonNumber(list, column))),
     columnsIn: memoize(({ choices }) => new Set([...OWN_COLUMNS, ...choices.flatMap(Object.keys)])),
   };
   const faulty = new Set(problems.map(({ key }) => key));
@@ -102,6 +137,7 @@ export function formWarnings(definition) {
     };
     checkWording(node, facts, warn);
     checkLogic(node, facts, warn);
+    checkFilteredNumbers(node, facts, warn);
     checkDefault(node, warn);
   }
   return [...warnings.values()];

@@ -13,6 +13,7 @@ export const EXPRESSION_FIELDS = [
   'read_only',
   'constraint',
   'calculation',
+  'trigger',
   'default',
   'choice_filter',
   'repeat_count',

@@ -2,16 +2,28 @@
 import { FUNCTIONS } from './functions/index.js';
 import { kindOfArgument } from './functions/signature.js';
 
-const LOOKUPS = ['pulldata', 'instance', 'search'];
+// Functions of other tools that have a twin here.
+const TWINS = new Map([
+  ['trim', 'normalize-space()'],
+  ['index', 'position(..)'],
+  ['choice-label', 'jr:choice-name()'],
+  ['concatenate', 'concat()'],
+  ['len', 'string-length()'],
+]);
 const QUOTED_REFERENCE = /^\s*\$\{\s*([^\s{}]+)\s*\}\s*$/;
 
 export function functionNamed(source, name, position) {
   if (FUNCTIONS.has(name)) return FUNCTIONS.get(name);
   const lower = name.toLowerCase();
-  if (FUNCTIONS.has(lower))
-    source.fail('wrong_symbol', { text: `${name}()`, instead: `${lower}()` }, position);
-  const code = LOOKUPS.includes(name) ? 'lookup_function' : 'unknown_function';
-  return source.fail(code, { name }, position);
+  const instead = FUNCTIONS.has(lower) ? `${lower}()` : TWINS.get(lower);
+  if (instead) source.fail('wrong_symbol', { text: `${name}()`, instead }, position);
+  return source.fail('unknown_function', { name }, position);
+}
+
+/** A list's name is fixed, so that publishing can check that the form has it. */
+export function listArgument(source, { name, position }, arg) {
+  if (typeof arg.value !== 'string') source.fail('needs_list_name', { name }, position);
+  return { kind: 'list', name: arg.value, position, target: null };
 }
 
 function expectedCount({ least, most, stride }) {
@@ -26,7 +38,9 @@ export function checkedArguments(source, { name, args, position }, signature) {
     source.fail('argument_count', { name, expected: expectedCount(signature) }, position);
 
   return args.map((arg, at) => {
-    if (kindOfArgument(signature, at) !== 'key') return arg;
+    const kind = kindOfArgument(signature, at);
+    if (kind === 'choices') return listArgument(source, { name, position }, arg);
+    if (kind !== 'key') return arg;
     // XLSForm writes the key of jr:choice-name() in quotes.
     const key = arg.kind === 'reference' ? arg.key : QUOTED_REFERENCE.exec(arg.value ?? '')?.[1];
     if (!key) source.fail('needs_reference', { name, number: at + 1 }, position);

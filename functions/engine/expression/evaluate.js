@@ -20,8 +20,8 @@ function call(tree, cell) {
   const signature = FUNCTIONS.get(name);
   const values = signature.takesCell ? [cell, tree] : [];
   for (let at = 0; at < args.length; at++) {
-    const kind = kindOfArgument(signature, at);
-    values.push(kind === 'key' ? args[at].target : CONVERTERS[kind](evaluate(args[at], cell)));
+    const convert = CONVERTERS[kindOfArgument(signature, at)];
+    values.push(convert ? convert(evaluate(args[at], cell)) : args[at].target);
   }
   return signature.run(...values);
 }
@@ -56,6 +56,8 @@ export function evaluate(tree, cell) {
       return -toNumber(evaluate(tree.args[0], cell));
     case 'position':
       return positionOf(cell, tree.levels);
+    case 'lookup':
+      return cell.scope.state.lookUp(tree, cell);
     default:
       return readLastSaved(tree.target, cell.scope.state);
   }

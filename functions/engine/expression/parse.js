@@ -1,8 +1,8 @@
 import { Flaw } from '../Flaw.js';
 import { LIMITS } from '../limits.js';
-import { checkedArguments, functionNamed } from './calls.js';
+import { checkedArguments, functionNamed, listArgument } from './calls.js';
 import { parseCurrent, parsePath, parseReference } from './paths.js';
-import { Scanner } from './scanner.js';
+import { NAME, Scanner } from './scanner.js';
 
 // As in ODK, a word operator needs no space after it: `. > 0 and.< 5`.
 const OPERATOR = /or|and|div|mod|[<>!]=|<(?!>)|=(?![=<>])|[-+*>]/y;
@@ -10,6 +10,8 @@ const NUMBER = /(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?/y;
 const QUOTED = /'[^']*'|"[^"]*"/y;
 const FUNCTION_NAME = /[A-Za-z][\w:-]*(?=\s*\()/y;
 const PARENTS = /(?:current\(\)\/)?\.\.(?:\/\.\.)*/y;
+const ITEMS = /\/root\/item(?![\w.-])/y;
+const COLUMN = new RegExp(`/${NAME}`, 'y');
 
 // prettier-ignore
 const PRECEDENCE = {
@@ -64,6 +66,7 @@ function parseCall(source, depth, name, position) {
   source.skip('(');
   if (name === 'current') return parseCurrent(closed(source, source), position);
   if (name === 'position') return parsePosition(source);
+  if (name === 'instance') return parseLookup(source, depth, { name, position });
   const signature = functionNamed(source, name, position);
   const args = [];
   if (source.next !== ')') {
@@ -73,6 +76,30 @@ function parseCall(source, depth, name, position) {
   const call = closed(source, { kind: 'call', name, args, position });
   return { ...call, args: checkedArguments(source, call, signature) };
 }
+
+/** `instance('list')/root/item[test]/column`, where the test reads as a choice filter does. */
+function parseLookup(source, depth, call) {
+  const list = listArgument(source, call, closed(source, parseOperations(source, depth)));
+  if (source.take(ITEMS) === null) source.fail('bad_lookup');
+  const around = { isFilter: source.isFilter, list: source.list };
+  Object.assign(source, { isFilter: true, list });
+  const tests = [];
+  while (source.skip('[')) {
+    const { position } = source;
+    const test = parseOperations(source, depth);
+    // In XPath a number here would mean the item at that place.
+    if (!isCondition(test)) source.fail('bad_lookup', {}, position);
+    tests.push(source.skip(']') ? test : source.failUnexpected());
+  }
+  Object.assign(source, around);
+  const { position } = source;
+  const column = { kind: 'column', name: source.take(COLUMN)?.slice(1) ?? 'name', position, list };
+  return { kind: 'lookup', args: [list, { kind: 'and', args: tests }, column] };
+}
+
+const TESTS = ['selected', 'not', 'contains', 'starts-with', 'ends-with', 'regex', 'boolean'];
+const isCondition = ({ kind, name, operators }) =>
+  kind === 'call' ? TESTS.includes(name) : PRECEDENCE[operators?.[0]] < PRECEDENCE['+'];
 
 function parsePosition(source) {
   const parents = source.take(PARENTS) ?? (source.isFilter ? null : '..');

@@ -25,12 +25,16 @@ export function parseReference(source) {
 
 /** `.` is the question's own answer. In a filter it is the choice's value, and a name a column. */
 export function parsePath(source) {
-  const { position, isFilter } = source;
+  const { position, isFilter, list } = source;
   if (source.take(SELF))
-    return isFilter ? { kind: 'column', name: 'value', position } : { kind: 'self', position };
+    return isFilter
+      ? { kind: 'column', name: 'value', position, list }
+      : { kind: 'self', position };
   const path = source.take(PATH) ?? source.failUnexpected();
   if (/^[.@]|\//.test(path)) refusePath(source, path, position);
-  if (isFilter) return { kind: 'column', name: path, position };
+  // ODK reads it as a path that leads nowhere, and forms rely on that.
+  if (path.toLowerCase() === 'null') return { kind: 'literal', value: '' };
+  if (isFilter) return { kind: 'column', name: path, position, list };
   if (path === 'true' || path === 'false')
     source.fail('wrong_symbol', { text: path, instead: `${path}()` }, position);
   return source.fail('bare_name', { text: path, instead: `\${${path}}` }, position);

@@ -28,6 +28,8 @@ export class Scanner {
   constructor(text, isFilter) {
     this.text = text;
     this.isFilter = isFilter;
+    // Inside a lookup, the list whose columns are meant.
+    this.list = null;
     // The operator that was read after the last operand.
     this.operator = null;
     this.moveTo(0);

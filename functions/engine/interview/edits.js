@@ -1,4 +1,5 @@
 // Every change that an enumerator can make. Each leaves the interview settled.
+import { read } from '../expression/read.js';
 import { parseEntry, unlessFlawed } from '../types/values.js';
 import { applyDefaults } from './defaults.js';
 import { addFlaw, appendInstance, canRemove, removeInstance, touch } from './instances.js';
@@ -6,6 +7,7 @@ import { noteChosenTwins } from './offers.js';
 import { keep } from './scope.js';
 import { refresh, settle } from './settle.js';
 import { noteOverflow, setRaw } from './size.js';
+import { runTriggers } from './triggers.js';
 import { isReadOnly } from './validate.js';
 import { noteOverruled } from './value.js';
 
@@ -29,12 +31,14 @@ export function answer(cell, raw, amends) {
   const { node, scope } = cell;
   if (node.canLock && isReadOnly(cell)) return;
   const bytesBefore = scope.state.bytes;
+  const before = node.triggered && read(node, scope);
   // JSON would turn NaN into a blank when the draft is saved.
   setRaw(cell, typeof raw === 'number' && !Number.isFinite(raw) ? String(raw) : (raw ?? null));
   if (node.calculation) noteOverruled(cell);
   if (node.filter && node.list.hasTwins) noteChosenTwins(cell, unlessFlawed(parseEntry(node, raw)));
   if (amends) release(scope.state);
   settleEdit(cell);
+  if (node.triggered) runTriggers(cell, before);
   noteOverflow(cell, scope.state.bytes > bytesBefore);
 }
 

@@ -1,15 +1,17 @@
 // Runs a choice filter over a list, through an index where the filter allows one.
 import { evaluate, holds } from '../expression/evaluate.js';
-import { OWN_COLUMNS } from '../expression/read.js';
+import { OWN_COLUMNS, readColumn } from '../expression/read.js';
 
 function readsColumn({ kind, args = [] }) {
+  // The columns in a lookup are those of another list.
+  if (kind === 'lookup') return false;
   for (const arg of args) if (readsColumn(arg)) return true;
   return kind === 'column';
 }
 
 /** The filter with each part that is the same for all choices worked out, and added to `inputs`. */
 export function bindFilter(tree, cell, inputs) {
-  if (tree.kind === 'column' || tree.kind === 'key') return tree;
+  if (tree.kind === 'column' || tree.kind === 'key' || tree.kind === 'list') return tree;
   if (!readsColumn(tree)) {
     inputs.push(evaluate(tree, cell));
     return { kind: 'literal', value: inputs.at(-1) };
@@ -61,4 +63,11 @@ export function choicesMatching(test, { node, scope }) {
   const likely = positions ? positions.map((position) => choices[position]) : choices;
   if (positions && test.kind === 'operation') return likely;
   return likely.filter((choice) => holds(test, { node, scope, choice }));
+}
+
+/** One column of the choices that pass a test, as if the question offered that list. */
+export function lookUp({ args: [list, test, column] }, { node, scope }) {
+  const bound = bindFilter(test, { node, scope, choice: null }, []);
+  const found = choicesMatching(bound, { node: { ...node, list: list.target }, scope });
+  return found.map((choice) => readColumn(choice, column.name, scope.state));
 }

@@ -5,6 +5,7 @@ import { isText } from '../json.js';
 import { Agenda } from './Agenda.js';
 import { applyDefaults } from './defaults.js';
 import { add, answer, refreshVolatile, remove } from './edits.js';
+import { lookUp } from './filter.js';
 import { errorsIn, finalize, mediaHeld } from './finish.js';
 import { addFlaw, canRemove } from './instances.js';
 import { findChoice, offeredAt } from './offers.js';
@@ -25,8 +26,9 @@ function startState(form, { language, saved, lastSaved, baseline, metadata, now 
     language: language ?? saved?.language ?? form.languages[0],
     metadata,
     now: () => localDateTime(new Date(now())),
-    // For jr:choice-name(), which cannot import what runs expressions.
+    // For jr:choice-name() and instance(), which cannot import what runs expressions.
     findChoice,
+    lookUp,
     root: null,
     agenda: new Agenda(form.ranked),
     visits: 0,

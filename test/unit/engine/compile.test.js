@@ -32,7 +32,6 @@ test('problems come all at once, each with its question and field', () => {
       calculate('j', ' '),
       calculate('k', "regex(${a}, '(?=a)')"),
       calculate('l', 'indexed-repeat(${a}, ${r}, 1)'),
-      calculate('m', "jr:choice-name('x', '${a}')"),
       repeat('r', [], { max_repeats: 1001 }),
     ],
     { lists: { empty: [] }, instance_name: '${gone}' },
@@ -58,7 +57,6 @@ test('problems come all at once, each with its question and field', () => {
     'j calculation no_calculation',
     'k calculation bad_pattern',
     'l calculation not_in_repeat',
-    'm calculation has_no_choices',
     'null instance_name unknown_key',
     'r max_repeats bad_max_repeats',
   ]);

@@ -12,6 +12,8 @@ const round = (number, places = 0) => shift(Math.round(shift(number, places)), -
 
 const pointsOf = (list) => list.flatMap(pointsIn);
 
+const area = define('list', (list) => measureShape(pointsOf(list)).area_m2);
+
 function distance(...lists) {
   const legs = lists.map(pointsOf);
   // The way between named places is unknown, not 0, while one of them is blank.
@@ -31,6 +33,7 @@ export default {
   exp10: define('number', (power) => 10 ** power),
   atan2: define('number number', Math.atan2),
   pi: define('', () => Math.PI),
-  area: define('list', (list) => measureShape(pointsOf(list)).area_m2),
+  area,
+  'enclosed-area': area,
   distance: define('list list*', distance),
 };

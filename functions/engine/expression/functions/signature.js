@@ -1,7 +1,7 @@
 /**
  * A function of the expression language. `takes` names what each argument is converted to: text,
- * number, boolean, value, list, any, or key (the question itself). `?` marks an optional argument,
- * and `*` those that can repeat. Traits:
+ * number, boolean, value, list, any, key (the question itself) or choices (a shared list). `?`
+ * marks an optional argument, and `*` those that can repeat. Traits:
  * - takesCell: `run` gets the cell and the call before its arguments
  * - defaultsToSelf: with no argument, it takes the question's own answer
  * - isVolatile: it reads the clock or the language, so it can change though no answer has
