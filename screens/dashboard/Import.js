@@ -21,6 +21,7 @@ export default function Import({ route, navigation }) {
 
   return (
     <Screen
+      wide
       footer={
         isClean && (
           <ImportTarget result={result} surveyId={route.params?.surveyId} onSaved={openBuilder} />

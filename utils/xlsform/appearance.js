@@ -15,6 +15,8 @@ const EFFECTS = new Map([
   ['table-list', { on: ['group', 'section'], fields: { one_page: true } }],
   ['signature', { on: ['image'], fields: { type: 'signature' } }],
   ['draw', { on: ['image'], fields: { type: 'signature' } }],
+  // The heading of a grid shows the choices, and takes no answer.
+  ['label', { on: ['dropdown', 'multi'], fields: { read_only: true, required: undefined } }],
   ['placement-map', { on: ['geopoint'], fields: { allow_placing: true } }],
 ]);
 

@@ -5,9 +5,9 @@ import { checkCells, MEDIA_COLUMNS, UNTAGGED } from './table.js';
 const OWN_FIELDS = ['value', 'image_key'];
 const fieldFor = (column) => (OWN_FIELDS.includes(column) ? `${column}_column` : column);
 
-// Texts, references and function names are matched so as to be left alone.
+// Texts, references, lookups and function names are matched so as to be left alone.
 const FILTER_PARTS =
-  /'[^']*'|"[^"]*"|\$\{[^}]*\}|[\p{L}_][\p{L}\p{M}\d_.:-]*\s*\(|([\p{L}_][\p{L}\p{M}\d_.-]*)/gu;
+  /'[^']*'|"[^"]*"|\$\{[^}]*\}|\/root\/item(?:\s*\[(?:[^[\]]|\[[^\]]*\])*\])*(?:\/[\w.-]+)?|[\p{L}_][\p{L}\p{M}\d_.:-]*\s*\(|([\p{L}_][\p{L}\p{M}\d_.-]*)/gu;
 
 /** Rewrites the columns that a choice filter names as the fields that they became. */
 export const filterOnFields = (filter, valueColumn) =>
@@ -27,8 +27,8 @@ function groupByList(table, findings) {
   return groups;
 }
 
-const hasColumn = (table, wanted) => table.columns.some(({ name }) => name === wanted);
-const valueColumnOf = (table) => (hasColumn(table, 'name') ? 'name' : 'value');
+const valueColumnOf = ({ columns }) =>
+  columns.some(({ name }) => name === 'name') ? 'name' : 'value';
 
 /** Builds the lists that questions ask for, from the choices sheets and the CSV files. */
 export function createChoiceLists({ choices, external, files }, textOf, findings) {
@@ -37,31 +37,42 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
     groups: groupByList(table, findings),
   }));
   const built = new Map();
+  const missingFiles = new Set();
 
-  function readChoice(row, valueColumn, labelColumn) {
+  /** A file is asked for once, at the first row that needs it. */
+  function reportMissing(row, file) {
+    const stem = file.toLowerCase().replace(/\.\w+$/, '');
+    if (!missingFiles.has(stem))
+      findings.error(row, /\.csv$/i.test(file) ? 'missing_file' : 'list_not_csv', { file });
+    missingFiles.add(stem);
+  }
+
+  function readChoice(row, { valueColumn, labelColumn = 'label', isOffered = true }) {
     checkCells(row, findings);
-    const value = row.cells.get(valueColumn);
-    if (typeof value !== 'string') return findings.error(row, 'choice_without_name');
-    const label = row.cells.get(labelColumn) ?? value;
-    const choice = {
-      value,
-      label: textOf(typeof label === 'string' ? new Map([[UNTAGGED, label]]) : label),
-    };
+    const value = valueColumn && row.cells.get(valueColumn);
+    if (valueColumn && typeof value !== 'string') return findings.error(row, 'choice_without_name');
+    // Rows that are only looked up need no name, so they go by their numbers.
+    const choice = valueColumn ? { value } : { value: String(row.number), name: '' };
+    const label = row.cells.get(labelColumn) ?? (isOffered && value);
+    const list = row.cells.get('list_name') ?? row.sheet;
+    if (isOffered && !row.cells.has(labelColumn))
+      findings.warn(row, 'choice_without_label', { list });
+    if (label)
+      choice.label = textOf(typeof label === 'string' ? new Map([[UNTAGGED, label]]) : label);
     for (const [column, text] of row.cells) {
-      if (MEDIA_COLUMNS.includes(column))
-        findings.warn(row, 'choice_media', { list: row.cells.get('list_name') ?? row.sheet });
+      if (MEDIA_COLUMNS.includes(column)) findings.warn(row, 'choice_media', { list });
       else if (typeof text === 'string' && column !== 'list_name' && column !== valueColumn)
         choice[fieldFor(column)] = text;
     }
     return choice;
   }
 
-  function build(name, candidates, valueColumn, labelColumn = 'label') {
+  function build(name, candidates, layout) {
     if (!built.has(name)) {
-      const read = candidates.map((row) => readChoice(row, valueColumn, labelColumn));
+      const read = candidates.map((row) => readChoice(row, layout));
       built.set(name, {
         name,
-        valueColumn,
+        valueColumn: layout.valueColumn,
         choices: read.filter(Boolean),
         rows: candidates.filter((_, index) => read[index]),
       });
@@ -78,24 +89,24 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
         list: name,
       });
     const isShadowed = found === sheets[1] && sheets[0].groups.has(name);
-    return build(
-      isShadowed ? `${name}_external` : name,
-      found.groups.get(name),
-      valueColumnOf(found.table),
-    );
+    return build(isShadowed ? `${name}_external` : name, found.groups.get(name), {
+      valueColumn: valueColumnOf(found.table),
+    });
   }
 
   function fromFile(row, file, parameters) {
     const table = files.get(file.toLowerCase());
-    if (!table)
-      return findings.error(row, /\.csv$/i.test(file) ? 'missing_file' : 'list_not_csv', { file });
+    if (!table) return reportMissing(row, file);
     const chosen = ['value', 'label'].map(
       (name) => parameters.has(name) && plainName(parameters.get(name)),
     );
-    const columns = [chosen[0] || 'name', chosen[1] || 'label'];
-    const column = columns.find((name) => !hasColumn(table, name));
+    const [valueColumn, labelColumn] = [chosen[0] || 'name', chosen[1] || 'label'];
+    const column = [valueColumn, labelColumn].find((name) => !table.titled.includes(name));
     if (column) return findings.error(row, 'missing_file_column', { file, column });
-    return build([file, ...chosen.filter(Boolean)].join('_'), table.rows, ...columns);
+    return build([file.toLowerCase(), ...chosen.filter(Boolean)].join('_'), table.rows, {
+      valueColumn,
+      labelColumn,
+    });
   }
 
   return {
@@ -104,6 +115,22 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
     /** `{ name, choices, rows, valueColumn }`, or nothing once the reason has been reported. */
     find: (row, name, source, parameters) =>
       source === 'file' ? fromFile(row, name, parameters) : fromSheets(row, name, source),
+
+    /** The list that pulldata() or instance() names. Only the second can mean a sheet's list. */
+    findLookedUp(row, name, isInstance) {
+      const file = `${name.replace(/\.csv$/i, '')}.csv`;
+      const table = files.get(file.toLowerCase());
+      if (table) {
+        const isNamed = table.rows.every(({ cells }) => cells.has('name'));
+        return build(file.toLowerCase(), table.rows, {
+          valueColumn: isNamed ? 'name' : undefined,
+          isOffered: false,
+        });
+      }
+      return isInstance && sheets.some(({ groups }) => groups.has(name))
+        ? fromSheets(row, name)
+        : reportMissing(row, file);
+    },
 
     /** A copy of the list that ends in one more choice. Other questions keep the original. */
     extend(list, choice, row) {
@@ -119,9 +146,12 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
     },
 
     warnOfUnused() {
-      for (const [list, [row]] of sheets.flatMap(({ groups }) => [...groups])) {
-        if (!built.has(list) && !built.has(`${list}_external`))
-          findings.warn(row, 'unused_list', { list });
+      for (const { groups } of sheets) {
+        const unused = [...groups.keys()].filter(
+          (list) => !built.has(list) && !built.has(`${list}_external`),
+        );
+        if (unused.length)
+          findings.warn(groups.get(unused[0])[0], 'unused_lists', { lists: unused.join(', ') });
       }
     },
   };

@@ -2,11 +2,19 @@ import { packDefinition } from '../../functions/contract/packedDefinition.js';
 import { compileForm, formWarnings, LIMITS } from '../../functions/engine/index.js';
 import { columnOfField } from './fields.js';
 
-// A half-translated form would give one for each row. The builder lists them all.
-const TOLD_ONCE = ['missing_translation', 'missing_choice_translation'];
+// One slip can give these on row after row. The builder lists them all.
+const TOLD_ONCE = ['missing_translation', 'missing_choice_translation', 'unknown_choice'];
+
+/** The code of the importer's own words for a problem, where they say better what to write. */
+function rewording({ code, field, position }) {
+  if (code === 'bad_field' && ['min', 'max'].includes(field)) return 'bad_bound';
+  if (code === 'bare_name' && position === 0 && ['required', 'read_only'].includes(field))
+    return 'not_yes_or_no';
+  return code === 'duplicate_choice' || (code === 'duplicate_key' && field === 'key') ? code : null;
+}
 
 /** Adds the engine's problems and warnings to the findings, each at the row that caused it. */
-export function checkWithEngine(definition, { placed, lists, settings, header }, findings) {
+export function checkWithEngine(definition, { placed, unread, lists, settings, header }, findings) {
   const rowsByKey = new Map();
   for (const { node, row } of placed) {
     if (!rowsByKey.has(node.key)) rowsByKey.set(node.key, []);
@@ -20,12 +28,21 @@ export function checkWithEngine(definition, { placed, lists, settings, header },
     return rowsByKey.get(key)?.[0] ?? (field === 'instance_name' ? settings : header);
   }
 
-  const add = (list, found) =>
-    findings.fromEngine(list, rowOf(found), found, columnOfField(found.field));
+  const followsFromAnError = ({ code, params }) =>
+    code === 'unknown_list'
+      ? findings.errors.length > 0
+      : ['has_no_choices', 'bad_trigger'].includes(code) && unread.has(params.key);
+
+  function add(list, found) {
+    if (!followsFromAnError(found))
+      findings.fromEngine(list, rowOf(found), found, columnOfField(found.field));
+  }
 
   for (const problem of compileForm(definition).problems) {
-    const isBadBound = problem.code === 'bad_field' && ['min', 'max'].includes(problem.field);
-    if (isBadBound) findings.error(rowOf(problem), 'bad_bound', { column: problem.field });
+    const { key, field, params } = problem;
+    const code = rewording(problem);
+    const first = rowsByKey.get(key)?.[0].number;
+    if (code) findings.error(rowOf(problem), code, { ...params, column: field, first });
     else add(findings.errors, problem);
   }
 

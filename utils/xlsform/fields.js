@@ -1,11 +1,17 @@
+import { plainFigures } from '../../functions/engine/digits.js';
 import { isNo, isYes, straightenQuotes } from './cells.js';
 
 const text = (cell, { textOf }) => textOf(cell);
 const condition = (cell) => (isNo(cell) ? undefined : isYes(cell) || straightenQuotes(cell));
+const expression = (cell) =>
+  isYes(cell) || isNo(cell) ? `${isYes(cell)}()` : straightenQuotes(cell);
 const fixedOrComputed = (cell) => (/\$\{|\w\(/.test(cell) ? straightenQuotes(cell) : cell);
 
 /** A bound may be a date. Other text is passed on too, for the engine to refuse by name. */
-export const numberOrText = (cell) => (/^-?\d*\.?\d+$/.test(cell) ? Number(cell) : cell);
+export function numberOrText(cell) {
+  const plain = plainFigures(cell);
+  return /^-?\d*\.?\d+$/.test(plain) ? Number(plain) : plain;
+}
 
 /** The survey sheet's columns that become a field of the node: [column, field, how to read it]. */
 const FIELDS = [
@@ -15,14 +21,11 @@ const FIELDS = [
   ['required', 'required', condition],
   ['required_message', 'required_msg', text],
   ['read_only', 'read_only', condition],
-  [
-    'relevant',
-    'relevant',
-    (cell) => (isYes(cell) || isNo(cell) ? `${isYes(cell)}()` : straightenQuotes(cell)),
-  ],
-  ['constraint', 'constraint', straightenQuotes],
+  ['relevant', 'relevant', expression],
+  ['constraint', 'constraint', expression],
   ['constraint_message', 'constraint_msg', text],
-  ['calculation', 'calculation', straightenQuotes],
+  ['calculation', 'calculation', expression],
+  ['trigger', 'trigger', String],
   ['default', 'default', fixedOrComputed],
   ['choice_filter', 'choice_filter', straightenQuotes],
   ['repeat_count', 'repeat_count', straightenQuotes],

@@ -7,6 +7,7 @@ import { settleLanguages } from './languages.js';
 import { readSources } from './sources.js';
 import { checkCells } from './table.js';
 import { readTree } from './tree.js';
+import { usedLists } from './usedLists.js';
 
 function readSettings(settings, findings) {
   const { cells } = settings;
@@ -35,27 +36,19 @@ export async function importForm(files, onStep = () => {}) {
   const tables = [survey, choices, external, ...sources.files.values()].filter(Boolean);
   const { languages, textOf } = settleLanguages(tables, settings, findings);
   const lists = createChoiceLists(sources, textOf, findings);
-  const { children, placed } = readTree(survey, { findings, languages, lists, textOf });
-  lists.warnOfUnused();
-
-  const named = new Set(
-    placed.flatMap(({ node }) => [node, ...(node.columns ?? [])]).map(({ list }) => list),
-  );
+  const { children, placed, unread } = readTree(survey, { findings, languages, lists, textOf });
+  const formFields = readSettings(settings, findings);
   const definition = {
     languages,
-    ...readSettings(settings, findings),
-    lists: Object.fromEntries(
-      [...lists.built.values()]
-        .filter(({ name }) => named.has(name))
-        .map((list) => [list.name, list.choices]),
-    ),
+    ...formFields,
+    lists: usedLists([...placed, { node: formFields, row: settings }], lists),
     children,
   };
 
   await onStep('checking');
   checkWithEngine(
     definition,
-    { placed, lists: lists.built, settings, header: survey.header },
+    { placed, unread, lists: lists.built, settings, header: survey.header },
     findings,
   );
 

@@ -76,6 +76,22 @@ function withChoices(
   ];
 }
 
+// How a calculate holds what a question of each type would.
+const CONVERSIONS = {
+  text: 'string',
+  integer: 'int',
+  decimal: 'number',
+  date: 'date',
+  datetime: 'date-time',
+};
+
+/** A calculated row with no label or hint is never shown, whatever its type. */
+function asCalculate(question) {
+  const { type, label, hint, calculation } = question;
+  if (label || hint || !calculation || !CONVERSIONS[type]) return undefined;
+  return { ...question, type: 'calculate', calculation: `${CONVERSIONS[type]}(${calculation})` };
+}
+
 /** The questions that one row makes: one, two with or_other, or nothing after an error. */
 export function readQuestions(row, key, meaning, context) {
   const { findings } = context;
@@ -100,5 +116,7 @@ export function readQuestions(row, key, meaning, context) {
     const table = tableFields(row, meaning.names, context);
     return table && [{ ...question, ...table }];
   }
-  return meaning.lists ? withChoices(question, row, meaning, parameters, context) : [question];
+  return meaning.lists
+    ? withChoices(question, row, meaning, parameters, context)
+    : [asCalculate(question) ?? question];
 }

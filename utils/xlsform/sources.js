@@ -24,12 +24,24 @@ const HEADERS = {
 
 const isList = ({ name }) => /\.csv$/i.test(name);
 
+const widthOf = ({ cells }) => cells.filter(Boolean).length;
+
+/** A list's columns may have any names, so its header is the first row that is not just a title. */
+function headerIndexOf(rows) {
+  const named = rows.findIndex(({ cells }) => cells.some((cell) => /^name$/i.test(cell)));
+  // Below a row as wide as its own, "name" is data.
+  if (named >= 0 && rows.slice(0, named).every((row) => widthOf(row) < widthOf(rows[named])))
+    return named;
+  return Math.max(
+    rows.findIndex((row) => widthOf(row) > 1),
+    0,
+  );
+}
+
 function readList({ name, bytes }, findings) {
   const [sheet] = readSheets(bytes, name);
-  // A list's columns may have any names, so its header is the first row that is not just a title.
-  const table =
-    readTable(sheet, (titles) => titles.includes('name'), findings) ??
-    readTable(sheet, (titles) => titles.filter(Boolean).length > 1, findings);
+  const rows = sheet.rows.slice(headerIndexOf(sheet.rows));
+  const table = readTable({ ...sheet, rows }, () => true, findings);
   if (!table) throw new AppError('list_without_header', { file: name });
   return [name.toLowerCase(), table];
 }

@@ -20,8 +20,12 @@ const OLD_NAMES = new Map([
   ['listname', 'list_name'],
 ]);
 
+// East Asian keyboards type full-width brackets and colons.
+const narrowed = (text) => text.replace(/[\uff01-\uff5e]/g, (wide) => wide.normalize('NFKC'));
+
 /** "Thai (th)", "Thai" and "th" are all th. A language that we do not know keeps its name. */
-export function languageOf(text) {
+export function languageOf(typed) {
+  const text = narrowed(typed);
   const written = /\(([^()]+)\)$/.exec(text)?.[1].trim();
   if (!written || !/^[a-z]{2,3}([-_]\w+)*$/i.test(written))
     return findLanguage(text)?.code ?? text.toLowerCase();
@@ -33,7 +37,11 @@ export function languageOf(text) {
 }
 
 function columnOf(title) {
-  const bare = title.replace(/^((bind|media|control|body)\s*::?\s*)?(jr:)?/i, '');
+  // bind::type is not the type column: it only tells a server how to store the value.
+  const bare = narrowed(title).replace(
+    /^((bind|media|control|body)\s*::?\s*\b(?!type$))?(jr:)?/i,
+    '',
+  );
   const [, head, language] = /^([^:]*)(?::+\s*(.*))?$/s.exec(bare);
   const name = /jr:count$/i.test(title)
     ? 'repeat_count'
@@ -86,6 +94,8 @@ export function readTable(sheet, isHeader, findings) {
     header: { sheet: sheet.name, number: sheet.rows[start].number },
     rows,
     columns: columns.filter((column) => used.has(column)),
+    // The names of the empty columns too.
+    titled: columns.map((column) => column.name),
   };
 }
 

@@ -11,12 +11,18 @@ const READ_COLUMNS = [
   'appearance',
   'parameters',
   'disabled',
-  'trigger',
   'save_to',
   ...FIELD_COLUMNS,
   ...MEDIA_COLUMNS,
 ];
 const isRead = (column) => READ_COLUMNS.includes(column);
+
+/** Logic that has no effect on a row of its kind, here as in ODK. */
+const misplacedIn = (node) =>
+  [
+    ...(node.repeat ? [] : ['repeat_count', 'max_repeats']),
+    ...(node.children ? ['constraint', 'calculation', 'default', 'choice_filter'] : []),
+  ].filter((field) => field in node);
 
 /** What the row's type means, or nothing if the row is to be passed over. */
 function meaningOf(row, findings) {
@@ -37,7 +43,6 @@ function meaningOf(row, findings) {
       type,
       instead: meaning?.instead,
     });
-  if (row.cells.has('trigger')) findings.error(row, 'trigger_column');
   if (row.cells.has('save_to')) findings.error(row, 'save_to_column');
   for (const column of MEDIA_COLUMNS) {
     for (const file of row.cells.get(column)?.values() ?? [])
@@ -52,9 +57,14 @@ export function readTree({ header, columns, rows }, context) {
   const top = [];
   const open = [];
   const placed = [];
+  const unread = new Set();
 
   function place(fields, row) {
     const node = withoutBlanks(fields);
+    for (const field of misplacedIn(node)) {
+      findings.warn(row, 'misplaced_column', { column: field, key: node.key });
+      delete node[field];
+    }
     (open.at(-1)?.node.children ?? top).push(node);
     placed.push({ node, row });
     return node;
@@ -87,8 +97,8 @@ export function readTree({ header, columns, rows }, context) {
     return row.cells.get('name') ?? `unnamed_${placed.length + 1}`;
   }
 
-  for (const { name, title } of columns)
-    if (!isRead(name)) findings.warn(header, 'unknown_column', { column: title });
+  const ignored = columns.filter(({ name }) => !isRead(name)).map(({ title }) => title);
+  if (ignored.length) findings.warn(header, 'unknown_columns', { columns: ignored.join(', ') });
 
   for (const row of rows) {
     const meaning = meaningOf(row, findings);
@@ -97,12 +107,11 @@ export function readTree({ header, columns, rows }, context) {
     else if (meaning) {
       const key = keyOf(row, meaning);
       // A row in error still holds its key, so that the rows which refer to it are not blamed.
-      const questions = (meaning.type && readQuestions(row, key, meaning, context)) ?? [
-        { type: 'hidden', key },
-      ];
-      for (const question of questions) place(question, row);
+      const questions = meaning.type && readQuestions(row, key, meaning, context);
+      if (!questions) unread.add(key);
+      for (const question of questions ?? [{ type: 'hidden', key }]) place(question, row);
     }
   }
   for (const { row, kind } of open) findings.error(row, 'unclosed', { kind });
-  return { children: top, placed };
+  return { children: top, placed, unread };
 }

@@ -96,3 +96,13 @@ test.each([
 ])('a bad list: %s', (code, bytes) => {
   expect(() => readSheets(bytes, 'list.csv')).toThrow(code);
 });
+
+test('full-width brackets and digits read as plain ones', async () => {
+  const [wide, plain] = await Promise.all(
+    [
+      rows('type | name | label：：Thai （th） | max', 'integer | a | ก | １２'),
+      rows('type | name | label::Thai (th) | max', 'integer | a | ก | 12'),
+    ].map((survey) => definitionOf({ survey })),
+  );
+  expect(wide).toEqual(plain);
+});

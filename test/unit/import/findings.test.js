@@ -1,7 +1,7 @@
 import { importSheets, rows, YES_NO } from './importing';
 
 const HEADER =
-  'type | name | label | relevant | appearance | trigger | choice_filter | media::image | min';
+  'type | name | label | relevant | appearance | trigger | choice_filter | media::image | min | required | repeat_count';
 const importRows = (...lines) =>
   importSheets({
     survey: rows(HEADER, 'select_one yn | first | First', ...lines),
@@ -11,7 +11,7 @@ const importRows = (...lines) =>
 test.each([
   ['texte | a | A', 'Unknown type "texte"'],
   ['file | a | A', 'Use image instead'],
-  ['text | first | A', 'used more than once'],
+  ['text | first | A', 'used more than once. Rename it here or in row 2'],
   ['text | two words | A', 'cannot be a key'],
   ['text | | A', 'has no name'],
   [' | a | A', 'no type'],
@@ -22,10 +22,12 @@ test.each([
   ['text | a | A | ${first} =', 'stops too soon'],
   ['text | a | A | ${nobody} = 1', 'nobody'],
   ['text | a | A | shout(${first})', 'no function shout()'],
-  ["text | a | A | pulldata('f', 'a', 'b', 1)", 'Put the data in a choice list'],
+  ["text | a | A | pulldata('f', 'a', 'b', 1)", 'f.csv is missing'],
+  ["text | a | A | pulldata('yn', 'a', 'b', 1)", 'yn.csv is missing'],
   ['text | a | A | /data/first = 1', 'Write ${first} instead'],
   ["select_one yn | a | A | | search('towns')", 'select_one_from_file'],
-  ['text | a | A | | | ${first}', 'trigger column'],
+  ['text | a | A | | | first', 'A trigger names questions'],
+  ['text | a | A | | | | | | | oui', 'yes, no or a condition under required'],
   ['date | a | A | | | | | | 01/02/2026', 'as YYYY-MM-DD'],
   ['end_group', 'no begin_group'],
 ])('an error: %s', async (line, reason) => {
@@ -38,6 +40,8 @@ test.each([
   ['text | a | A | | sparkly', '"sparkly" is ignored'],
   ['text | a | A | | | | | well.png', '"well.png" is missing'],
   ['select_one yn | a | A | | | | region = 1', 'no column “region”'],
+  ['text | a | A | | | | | | | | 3', 'repeat_count has no effect'],
+  ['select_one yn | a | A | | | | name > 1', '“yes” is not one'],
   [' | | Ask politely', 'read as a comment'],
 ])('a warning: %s', async (line, reason) => {
   expect(await importRows(line)).toMatchObject({
@@ -109,8 +113,26 @@ test('whatever is left out is named', async () => {
     choices: YES_NO,
   });
   expect(warnings).toEqual(
-    ['"theme" is ignored', 'Column 6 has no title', 'is disabled', 'the list "yn"'].map((words) =>
+    ['not read: theme', 'Column 6 has no title', 'is disabled', 'left out: yn'].map((words) =>
       expect.stringContaining(words),
     ),
   );
+});
+
+test('a missing file is asked for once, and the rows that depend on it are not blamed', async () => {
+  const { errors, warnings } = await importRows(
+    'select_one_from_file towns.csv | town | Town',
+    "text | a | A | pulldata('towns', 'size', 'name', ${town}) > 1 | | ${town}",
+    "text | b | B | jr:choice-name(${town}, '${town}') = 'Hill'",
+  );
+  expect(errors).toEqual([expect.stringMatching(/^row 3: The list towns.csv is missing/)]);
+  expect(warnings).toEqual([]);
+});
+
+test('a total below a list is not taken for a choice in silence', async () => {
+  const { warnings } = await importSheets(
+    { survey: rows('type | name | label', 'select_one_from_file towns.csv | town | Town') },
+    { 'towns.csv': 'name,label,people\nhill,Hill,800\nTotal,,800\n' },
+  );
+  expect(warnings).toEqual([expect.stringMatching(/^row 3: .* has no label.*towns.csv/)]);
 });

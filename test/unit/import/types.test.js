@@ -1,9 +1,6 @@
-import { compileForm, openInterview } from '../../../functions/engine/index.js';
+import { offered, start } from '../engine/support/forms.js';
 import { TEMPLATE } from '../../../utils/xlsform/template.js';
 import { definitionOf, importSheets, rows, YES_NO } from './importing';
-
-const interviewOf = (definition) => openInterview(compileForm(definition).form);
-const offered = (interview, key) => interview.choicesAt([key]).map(({ value }) => value);
 
 test.each([
   ['string', { type: 'text' }],
@@ -70,7 +67,7 @@ test('outermost groups become sections, and repeats nest', async () => {
 });
 
 test('or_other adds a choice and a question, and leaves the shared list alone', async () => {
-  const interview = interviewOf(
+  const interview = start(
     await definitionOf({
       survey: rows(
         'type | name | choice_filter',
@@ -80,7 +77,7 @@ test('or_other adds a choice and a question, and leaves the shared list alone', 
       choices: YES_NO,
     }),
   );
-  expect([offered(interview, 'a'), offered(interview, 'b')]).toEqual([
+  expect([offered(interview, ['a']), offered(interview, ['b'])]).toEqual([
     ['yes', 'other'],
     ['yes', 'no'],
   ]);
@@ -90,7 +87,7 @@ test('or_other adds a choice and a question, and leaves the shared list alone', 
 });
 
 test('lists come from a CSV file or external_choices, and filters tell repeated values apart', async () => {
-  const interview = interviewOf(
+  const interview = start(
     await definitionOf(
       {
         survey: rows(
@@ -108,7 +105,7 @@ test('lists come from a CSV file or external_choices, and filters tell repeated 
       { 'areas.csv': '\ufeffAll areas\r\n\r\ncode;title\r\n01;North, upper\r\n02;South\r\n' },
     ),
   );
-  expect(offered(interview, 'area')).toEqual(['01', '02']);
+  expect(offered(interview, ['area'])).toEqual(['01', '02']);
   interview.answer(['area'], '02');
   expect(interview.choicesAt(['town']).map(({ label }) => label.en)).toEqual(['Port', 'Ford']);
 });
@@ -122,7 +119,7 @@ test('a column called value does not replace the stored value', async () => {
       'goods | cow | Cow | 90',
     ),
   });
-  expect(offered(interviewOf(definition), 'good')).toEqual(['cow']);
+  expect(offered(start(definition), ['good'])).toEqual(['cow']);
 });
 
 test('a table takes its rows and typed columns from two lists', async () => {
