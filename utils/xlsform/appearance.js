@@ -23,12 +23,10 @@ const EFFECTS = new Map([
 /** The fields that a row's appearance gives its node. */
 export function readAppearance(row, type, findings) {
   const text = row.cells.get('appearance')?.toLowerCase() ?? '';
-  // search() swaps the choices for rows of a file, so it is more than a look.
-  if (/\bsearch\s*\(/.test(text)) return findings.error(row, 'search_appearance');
   const fields = {};
   const kept = [];
   for (const word of text
-    .replace(/\(.*\)/s, '')
+    .replace(/(\bsearch\s*)?\(.*\)/s, '')
     .split(/\s+/)
     .filter(Boolean)) {
     if (EFFECTS.get(word)?.on.includes(type)) Object.assign(fields, EFFECTS.get(word).fields);

@@ -1,4 +1,5 @@
 import { plainName } from '../spreadsheet/rows.js';
+import { columnsNamedBy, searchedRows } from './search.js';
 import { checkCells, MEDIA_COLUMNS, UNTAGGED } from './table.js';
 
 // A choice's own fields, which a column of the same name must not overwrite.
@@ -27,8 +28,10 @@ function groupByList(table, findings) {
   return groups;
 }
 
-const valueColumnOf = ({ columns }) =>
-  columns.some(({ name }) => name === 'name') ? 'name' : 'value';
+const fills = (table, wanted) => table.columns.some(({ name }) => name === wanted);
+const hasColumn = (table, wanted) => fills(table, wanted) || table.titles.includes(wanted);
+const valueColumnOf = (table) => (fills(table, 'name') ? 'name' : 'value');
+const csvNamed = (name) => `${name.replace(/\.csv$/i, '')}.csv`;
 
 /** Builds the lists that questions ask for, from the choices sheets and the CSV files. */
 export function createChoiceLists({ choices, external, files }, textOf, findings) {
@@ -94,19 +97,23 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
     });
   }
 
-  function fromFile(row, file, parameters) {
+  function tableWith(columns, row, file) {
     const table = files.get(file.toLowerCase());
     if (!table) return reportMissing(row, file);
+    const column = columns.find((name) => !hasColumn(table, name));
+    return column === undefined
+      ? table
+      : findings.error(row, 'missing_file_column', { file, column });
+  }
+
+  function fromFile(row, file, parameters) {
     const chosen = ['value', 'label'].map(
       (name) => parameters.has(name) && plainName(parameters.get(name)),
     );
     const [valueColumn, labelColumn] = [chosen[0] || 'name', chosen[1] || 'label'];
-    const column = [valueColumn, labelColumn].find((name) => !table.titled.includes(name));
-    if (column) return findings.error(row, 'missing_file_column', { file, column });
-    return build([file.toLowerCase(), ...chosen.filter(Boolean)].join('_'), table.rows, {
-      valueColumn,
-      labelColumn,
-    });
+    const table = tableWith([valueColumn, labelColumn], row, file);
+    const name = [file.toLowerCase(), ...chosen.filter(Boolean)].join('_');
+    return table && build(name, table.rows, { valueColumn, labelColumn });
   }
 
   return {
@@ -118,7 +125,7 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
 
     /** The list that pulldata() or instance() names. Only the second can mean a sheet's list. */
     findLookedUp(row, name, isInstance) {
-      const file = `${name.replace(/\.csv$/i, '')}.csv`;
+      const file = csvNamed(name);
       const table = files.get(file.toLowerCase());
       if (table) {
         const isNamed = table.rows.every(({ cells }) => cells.has('name'));
@@ -130,6 +137,20 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
       return isInstance && sheets.some(({ groups }) => groups.has(name))
         ? fromSheets(row, name)
         : reportMissing(row, file);
+    },
+
+    /** The list that a search() makes of a file, as the named list's rows describe it. */
+    findSearched(row, name, search) {
+      const listRows = fromSheets(row, name)?.rows;
+      const file = csvNamed(search.file);
+      const table =
+        listRows && tableWith([...columnsNamedBy(listRows), ...search.columns], row, file);
+      return (
+        table &&
+        build([name, file, ...search.columns].join('_'), searchedRows(listRows, table, search), {
+          valueColumn: 'name',
+        })
+      );
     },
 
     /** A copy of the list that ends in one more choice. Other questions keep the original. */

@@ -2,6 +2,7 @@ import { readAppearance } from './appearance.js';
 import { isYes, readParameters, withoutBlanks } from './cells.js';
 import { filterOnFields } from './choiceLists.js';
 import { numberOrText, readFields } from './fields.js';
+import { hasSearch, readSearch } from './search.js';
 import { readType } from './types.js';
 
 const READ_PARAMETERS = ['start', 'end', 'step', 'value', 'label'];
@@ -45,17 +46,24 @@ function tableFields(row, names, { lists, findings }) {
   };
 }
 
-function withChoices(
-  question,
-  row,
-  { names, source, orOther },
-  parameters,
-  { lists, languages, findings },
-) {
-  if (!names.length) return findings.error(row, 'type_needs_list', { type: row.cells.get('type') });
+/** The question's `list`, unless it is in error, and the `filter` on it. */
+function offerOf({ choice_filter }, row, { names, source }, parameters, { lists, findings }) {
+  if (hasSearch(row)) {
+    const search = !choice_filter && readSearch(row);
+    if (search)
+      return { list: lists.findSearched(row, names.join(' '), search), filter: search.filter };
+    return { list: findings.error(row, 'bad_search') };
+  }
   const list = lists.find(row, names.join(' '), source, parameters);
+  return { list, filter: list && choice_filter && filterOnFields(choice_filter, list.valueColumn) };
+}
+
+function withChoices(question, row, meaning, parameters, context) {
+  const { names, orOther } = meaning;
+  const { lists, languages, findings } = context;
+  if (!names.length) return findings.error(row, 'type_needs_list', { type: row.cells.get('type') });
+  const { list, filter } = offerOf(question, row, meaning, parameters, context);
   if (!list) return undefined;
-  const filter = question.choice_filter && filterOnFields(question.choice_filter, list.valueColumn);
   if (!orOther) return [{ ...question, list: list.name, choice_filter: filter }];
 
   const inFirstLanguage = (words) => ({ [languages[0]]: words });

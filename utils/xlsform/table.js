@@ -58,6 +58,7 @@ function columnOf(title) {
 /**
  * Reads a sheet by the first row whose plain titles satisfy `isHeader`, or gives null if none does.
  * A row's `cells` map a column's name to its text or, for a translated column, to a Map by language.
+ * Its `texts` are the same cells as they stand, under the table's `titles`.
  */
 export function readTable(sheet, isHeader, findings) {
   const start = sheet.rows.findIndex(({ cells }) => isHeader(cells.map(plainName)));
@@ -69,6 +70,7 @@ export function readTable(sheet, isHeader, findings) {
     const row = {
       sheet: sheet.name,
       number,
+      texts,
       cells: new Map(),
       broken: broken.map((index) => columns[index]).filter(Boolean),
     };
@@ -94,8 +96,7 @@ export function readTable(sheet, isHeader, findings) {
     header: { sheet: sheet.name, number: sheet.rows[start].number },
     rows,
     columns: columns.filter((column) => used.has(column)),
-    // The names of the empty columns too.
-    titled: columns.map((column) => column.name),
+    titles: sheet.rows[start].cells.map(plainName),
   };
 }
 

@@ -74,3 +74,34 @@ test('the heading of a grid takes no answer', async () => {
   });
   expect(fill(start(definition), { heading: 'yes' }).finalize()).toEqual({ answers: {} });
 });
+
+test.each([
+  ["search('places')", ['h', 'f', 'p', '99']],
+  ["minimal search('places', 'matches', 'Area', concat(${typed}, 'orth'))", ['h', 'f', '99']],
+  ["search('places', 'contains', 'label,area', 'OR')", ['h', 'f', 'p', '99']],
+  ["search('places', 'startswith', 'label', 'p')", ['p', '99']],
+  ["search('places', 'endswith', 'area', 'th', 'code', 'f')", ['f', '99']],
+])('%s offers the distinct rows of a file, and the fixed choices', async (appearance, values) => {
+  const { definition, errors, warnings } = await importSheets(
+    {
+      survey: rows(
+        'type | name | label | appearance',
+        'text | typed | Area',
+        `select_one towns | town | Town | ${appearance}`,
+      ),
+      choices: rows(
+        'list_name | name | label',
+        'towns | code | label, area',
+        'towns | 99 | Elsewhere',
+      ),
+    },
+    {
+      'places.csv':
+        'code,label,area,well\nh,Hill,north,1\nh,Hill,north,2\nf,Ford,north,3\np,Port,south,4\n',
+    },
+  );
+  expect([...errors, ...warnings]).toEqual([]);
+  const interview = fill(start(definition), { typed: 'n' });
+  expect(offered(interview, ['town'])).toEqual(values);
+  expect(Object.values(definition.lists)[0][0].label).toEqual({ en: 'Hill, north' });
+});
