@@ -24,7 +24,9 @@ const nameOf = (item, { definition: { languages }, language, fillText }) =>
 const chosenLabels = (answer) =>
   [answer.value]
     .flat()
-    .map((one) => nameOf(findChoice(answer.definition, answer.question, one), answer));
+    .map((one) =>
+      nameOf(findChoice(answer.definition, answer.question, one, answer.fillText), answer),
+    );
 
 const chosen = (answer) => chosenLabels(answer).join(', ');
 

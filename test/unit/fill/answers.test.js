@@ -80,6 +80,25 @@ test('a sheet lists answers by instance, and no blank that skip logic may have h
   ]);
 });
 
+test('choices of one value are told apart by the answer that filtered them', () => {
+  const choices = ['coast', 'hills'].map((county) => ({
+    value: '4',
+    label: { en: `In the ${county}` },
+    county,
+  }));
+  const definition = {
+    languages: ['en'],
+    children: [
+      { type: 'text', key: 'county' },
+      { type: 'dropdown', key: 'district', choices, choice_filter: 'county = ${county}' },
+    ],
+  };
+  const districtIn = (answers) =>
+    answerText({ ...sheetRows(definition, answers, 'en')[1], definition, language: 'en' });
+  expect(districtIn({ county: 'hills', district: '4' })).toBe('In the hills');
+  expect(districtIn({ district: '4' })).toBe('4');
+});
+
 test('a search ignores case and accents, puts the best first and reads inside Thai words', () => {
   const labels = ['Upper São Tomé', 'São Tomé Norte', 'SAO TOME', 'บ้านหนองบัว', 'บานเย็น'];
   const find = (query, limit = 9) => createChoiceSearch(labels)(query, limit);
