@@ -1,5 +1,5 @@
-import { NotoSansThaiLooped_400Regular } from '@expo-google-fonts/noto-sans-thai-looped/400Regular';
-import { NotoSansThaiLooped_700Bold } from '@expo-google-fonts/noto-sans-thai-looped/700Bold';
+import { NotoSansThai_400Regular } from '@expo-google-fonts/noto-sans-thai/400Regular';
+import { NotoSansThai_700Bold } from '@expo-google-fonts/noto-sans-thai/700Bold';
 import { Appearance, Platform, StyleSheet } from 'react-native';
 
 const light = {
@@ -60,9 +60,10 @@ export const TOUCH_TARGET = 48;
 export const COLUMN_WIDTH = 640;
 export const WIDE_SCREEN = 900;
 
+// Not the Looped family, which draws the tilde of ñ, ã and õ over the next letter.
 export const fontFiles = {
-  Body: NotoSansThaiLooped_400Regular,
-  Strong: NotoSansThaiLooped_700Bold,
+  Body: NotoSansThai_400Regular,
+  Strong: NotoSansThai_700Bold,
 };
 
 // Phones fall back to their own fonts for other scripts. A browser has to be told.
