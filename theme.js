@@ -1,6 +1,7 @@
 import { NotoSansThai_400Regular } from '@expo-google-fonts/noto-sans-thai/400Regular';
 import { NotoSansThai_700Bold } from '@expo-google-fonts/noto-sans-thai/700Bold';
 import { Appearance, Platform, StyleSheet } from 'react-native';
+import { BROWSER_TEXT_SCALE } from './device/textScale';
 
 const light = {
   ground: '#F2F2F2',
@@ -66,19 +67,36 @@ export const fontFiles = {
   Strong: NotoSansThai_700Bold,
 };
 
-// Phones fall back to their own fonts for other scripts. A browser has to be told.
-const family = (name) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name);
-export const fonts = { regular: family('Body'), bold: family('Strong') };
+// Phones fall back to their own fonts for other scripts. A browser has to be told, with the weight.
+const font = (name, fontWeight) =>
+  Platform.OS === 'web'
+    ? { fontFamily: `${name}, system-ui, sans-serif`, fontWeight, fontSynthesis: 'style' }
+    : { fontFamily: name };
+export const fonts = { regular: font('Body', 'normal'), bold: font('Strong', 'bold') };
 
-// Lines are tall because Thai stacks marks above and below its letters.
-export const typography = StyleSheet.create({
-  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 36 },
-  heading: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 30 },
-  strong: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 25 },
-  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 25 },
-  label: { fontFamily: fonts.bold, fontSize: 14, lineHeight: 22 },
-  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 22 },
-});
+// Size and line height. Lines are tall because Thai stacks marks above and below its letters.
+const TEXT_STYLES = {
+  title: [24, 36, fonts.bold],
+  heading: [19, 30, fonts.bold],
+  strong: [16, 25, fonts.bold],
+  body: [16, 25, fonts.regular],
+  label: [14, 22, fonts.bold],
+  small: [14, 22, fonts.regular],
+  credit: [11, 16, fonts.regular],
+};
+
+/** Text that stays on the screen grows only this much, which leaves room for what scrolls. */
+export const BAR_TEXT_SCALE = 1.3;
+
+export function textStyle(variant, mostScale = Infinity) {
+  const [size, lineHeight, face] = TEXT_STYLES[variant];
+  const scale = Math.min(BROWSER_TEXT_SCALE, mostScale);
+  return { ...face, fontSize: size * scale, lineHeight: lineHeight * scale };
+}
+
+export const typography = StyleSheet.create(
+  Object.fromEntries(Object.keys(TEXT_STYLES).map((variant) => [variant, textStyle(variant)])),
+);
 
 export const shared = StyleSheet.create({
   fill: { flex: 1 },
@@ -95,6 +113,7 @@ export const shared = StyleSheet.create({
   },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   pressed: { backgroundColor: colors.pressed },
+  mirrored: { transform: [{ scaleX: -1 }] },
   disabled: { opacity: 0.45 },
   input: {
     minHeight: TOUCH_TARGET,
@@ -105,8 +124,9 @@ export const shared = StyleSheet.create({
     borderRadius: RADIUS,
     backgroundColor: colors.card,
     color: colors.text,
-    fontFamily: fonts.regular,
-    fontSize: 16,
+    ...fonts.regular,
+    fontSize: typography.body.fontSize,
+    ...Platform.select({ web: { textAlign: 'start' } }),
   },
   invalid: { borderColor: colors.danger, borderWidth: 2 },
 });

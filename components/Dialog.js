@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useTranslator } from '../stores/settings';
-import { colors, RADIUS, shared, space } from '../theme';
+import { BAR_TEXT_SCALE, colors, RADIUS, shared, space } from '../theme';
 import IconButton from './IconButton';
 import Text from './Text';
 import { useCoveredEdges } from './useCoveredEdges';
@@ -31,7 +31,7 @@ export default function Dialog({ title, onClose, actions, width = 480, scroll = 
     >
       <View style={[styles.dialog, { maxWidth: width }]}>
         <View style={[shared.row, styles.header]}>
-          <Text variant="heading" style={shared.fill}>
+          <Text variant="heading" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={shared.fill}>
             {title}
           </Text>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
@@ -50,8 +50,14 @@ export default function Dialog({ title, onClose, actions, width = 480, scroll = 
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: space.lg, alignItems: 'center' },
-  dialog: { width: '100%', maxHeight: '90%', borderRadius: RADIUS, backgroundColor: colors.card },
+  modal: { margin: space.lg },
+  dialog: {
+    width: '100%',
+    alignSelf: 'center',
+    maxHeight: '90%',
+    borderRadius: RADIUS,
+    backgroundColor: colors.card,
+  },
   header: { paddingStart: space.lg, paddingEnd: space.xs, paddingTop: space.xs },
   body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   actions: { justifyContent: 'flex-end', padding: space.lg, paddingTop: 0 },

@@ -4,13 +4,15 @@ import Icon from './Icon';
 import Text from './Text';
 
 /** Says why there is nothing here. Its children are the buttons for what to do next. */
-export default function EmptyState({ icon, title, body, children }) {
+export default function EmptyState({ icon, title, body, children, ...props }) {
   return (
-    <View style={shared.centered}>
+    <View style={shared.centered} {...props}>
       <Icon name={icon} size={48} color="muted" />
-      <Text variant="heading" style={styles.text}>
-        {title}
-      </Text>
+      {title ? (
+        <Text variant="heading" style={styles.text}>
+          {title}
+        </Text>
+      ) : null}
       {body ? (
         <Text color="muted" style={styles.text}>
           {body}

@@ -1,19 +1,16 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet } from 'react-native';
 import { useDirection } from '../stores/settings';
-import { colors } from '../theme';
+import { colors, shared } from '../theme';
 
 export default function Icon({ name, size = 22, color = 'text', style }) {
-  const isMirrored = useDirection() === 'rtl' && /-(back|forward)/.test(name);
+  const isMirrored = useDirection() === 'rtl' && /-(back|forward|undo|redo)/.test(name);
   return (
     <Ionicons
       aria-hidden
       name={name}
       size={size}
       color={colors[color]}
-      style={[isMirrored && styles.mirrored, style]}
+      style={[isMirrored && shared.mirrored, style]}
     />
   );
 }
-
-const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

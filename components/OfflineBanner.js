@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useOnline } from '../stores/connection';
-import { colors, shared, space } from '../theme';
+import { BAR_TEXT_SCALE, colors, shared, space } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 
@@ -8,8 +8,8 @@ export default function OfflineBanner({ text }) {
   if (useOnline()) return null;
   return (
     <View role="status" style={[shared.row, styles.banner]}>
-      <Icon name="cloud-offline-outline" size={18} color="card" />
-      <Text variant="small" color="card" style={shared.shrink}>
+      <Icon name="cloud-offline-outline" size={18} />
+      <Text variant="small" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={shared.shrink}>
         {text}
       </Text>
     </View>
@@ -21,6 +21,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.sm,
     paddingVertical: 2,
-    backgroundColor: colors.text,
+    backgroundColor: colors.line,
   },
 });

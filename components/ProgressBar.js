@@ -1,8 +1,12 @@
+import { I18nManager } from 'react-native';
 import Bar from 'react-native-progress/Bar';
-import { colors } from '../theme';
+import { useDirection } from '../stores/settings';
+import { colors, shared } from '../theme';
 
 /** `progress` runs from 0 to 1. */
 export default function ProgressBar({ progress, label, style }) {
+  // The bar fills in the phone's direction, which may not be the interface's.
+  const isMirrored = (useDirection() === 'rtl') !== I18nManager.getConstants().isRTL;
   return (
     <Bar
       role="progressbar"
@@ -17,7 +21,7 @@ export default function ProgressBar({ progress, label, style }) {
       borderWidth={0}
       color={progress >= 1 ? colors.success : colors.link}
       unfilledColor={colors.line}
-      style={style}
+      style={[isMirrored && shared.mirrored, style]}
     />
   );
 }

@@ -2,6 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { Platform, StyleSheet, View } from 'react-native';
 import { colors, RADIUS, shared, space, TOUCH_TARGET, typography } from '../theme';
 import Field from './Field';
+import Icon from './Icon';
 
 /** One of a short list of `options`, each `{ value, label }`, in the platform's own picker. */
 export default function Select({
@@ -34,6 +35,7 @@ export default function Select({
             />
           ))}
         </Picker>
+        {Platform.OS === 'web' && <Icon name="chevron-down" size={18} style={styles.arrow} />}
       </View>
     </Field>
   );
@@ -41,6 +43,7 @@ export default function Select({
 
 const styles = StyleSheet.create({
   frame: {
+    justifyContent: 'center',
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: RADIUS,
@@ -51,12 +54,16 @@ const styles = StyleSheet.create({
     ...Platform.select({
       web: {
         minHeight: TOUCH_TARGET - 2,
-        paddingHorizontal: space.sm,
+        appearance: 'none',
+        textOverflow: 'ellipsis',
+        paddingStart: space.md,
+        paddingEnd: space.md + space.xl,
         borderWidth: 0,
         borderRadius: RADIUS,
         backgroundColor: colors.card,
       },
     }),
   },
+  arrow: { position: 'absolute', end: space.md, pointerEvents: 'none' },
   wheel: { height: 2 * TOUCH_TARGET, fontSize: 16, color: colors.text },
 });

@@ -1,12 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { colors, space, TOUCH_TARGET } from '../theme';
-import Notice from './Notice';
+import { BAR_TEXT_SCALE, colors, RADIUS, shared, space, tones, TOUCH_TARGET } from '../theme';
+import Icon from './Icon';
+import Text from './Text';
+
+// In reversed colours, so that it is never taken for a part of the page beneath.
+function News({ text, tone }) {
+  const isFailure = tone === 'danger';
+  return (
+    <View
+      role={isFailure ? 'alert' : 'status'}
+      style={[shared.row, styles.toast, isFailure && styles.failure]}
+    >
+      <Icon name={tones[tone].icon} color="card" />
+      <Text color="card" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={shared.shrink}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 const TYPES = {
   notice: ({ text1, props, isVisible }) =>
-    isVisible ? <Notice text={text1} tone={props.tone} style={styles.toast} /> : null,
+    isVisible ? <News text={text1} tone={props.tone} /> : null,
 };
 
 /** Toasts sit above a screen's footer and let taps through. */
@@ -27,10 +44,13 @@ export default function ToastHost() {
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
   toast: {
-    width: '92%',
     maxWidth: 440,
-    borderWidth: 1,
-    borderColor: colors.outline,
+    marginHorizontal: space.lg,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: RADIUS,
+    backgroundColor: colors.text,
     pointerEvents: 'none',
   },
+  failure: { backgroundColor: colors.danger },
 });

@@ -111,6 +111,7 @@ export function createBridge({ settings, onStatus }) {
     /** Takes a frame's way to post a text to its page. Returns how to let go of it. */
     attach(postToPage) {
       post = postToPage;
+      onStatus({ busy: true });
       return () => (connection = null);
     },
 

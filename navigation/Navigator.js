@@ -31,7 +31,7 @@ const THEME = {
 };
 
 const SCREEN_OPTIONS = {
-  headerTitleStyle: { fontFamily: fonts.bold, fontWeight: 'normal' },
+  headerTitleStyle: { fontWeight: 'normal', ...fonts.bold },
   headerBackButtonDisplayMode: 'minimal',
   ...(Platform.OS === 'web' && { headerLeft: (props) => <WebBackButton {...props} /> }),
 };

@@ -49,7 +49,8 @@ export default function RouteFrame({ definition, ...props }) {
     <View style={[shared.fill, wide && styles.beside]}>
       {dashboard && <MainMenu path={definition.path} />}
       <View role="main" style={shared.fill}>
-        {session && (
+        {/* An interview has its own mark for being saved, and needs the room. */}
+        {session && !uninterrupted && (
           <OfflineBanner
             text={t(worksOffline ? 'common.offlineField' : 'common.offlineDashboard')}
           />

@@ -11,6 +11,8 @@ import { memberOf } from './session';
 import { getTranslator } from './settings';
 
 function announce({ title, version }, previousVersion) {
+  // At the first sync every form is new, and Home is there to show them.
+  if (!useField.getState().lastSync) return;
   const { t } = getTranslator();
   toast(
     previousVersion ? t('field.newVersion', { title, version }) : t('field.newForm', { title }),

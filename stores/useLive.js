@@ -1,6 +1,8 @@
 import { useCallback } from 'react';
 import { memberDocId } from '../functions/contract/ids.js';
 import { readDoc, watchDoc, watchDocs } from '../sync/database';
+import { AppError } from '../utils/AppError';
+import { useOnline } from './connection';
 import { getSession } from './session';
 import { useSubscription } from './useLoad';
 
@@ -13,9 +15,17 @@ const catchingUp = (onError) => (error) => {
     readDoc('members', memberDocId(session.org_id, session.user.id)).catch(onError);
 };
 
+const OFFLINE = new AppError('offline');
+
+// Offline, a listener waits in silence, and carries on by itself when the connection returns.
+function useLive(subscribe) {
+  const state = useSubscription(subscribe);
+  return !useOnline() && state.loading ? { ...state, loading: false, error: OFFLINE } : state;
+}
+
 /** A Firestore document, kept current, as `{ data, error, loading, retry }`. */
 export function useLiveDoc(collection, id) {
-  return useSubscription(
+  return useLive(
     useCallback(
       (onData, onError) => watchDoc(collection, id, onData, catchingUp(onError)),
       [collection, id],
@@ -25,7 +35,7 @@ export function useLiveDoc(collection, id) {
 
 /** The same for the documents of a query, which must be memoized. */
 export function useLiveDocs(query) {
-  return useSubscription(
+  return useLive(
     useCallback((onData, onError) => watchDocs(query, onData, catchingUp(onError)), [query]),
   );
 }

@@ -7,6 +7,7 @@ import TextField from '../TextField';
 import { LIMITS } from '../../functions/engine/limits.js';
 import { useTranslator } from '../../stores/settings';
 import { useAction } from '../../stores/useAction';
+import { useFieldErrors } from './useFieldErrors';
 
 export default function NewAccountForm({ action, initial, onSubmit }) {
   const { t } = useTranslator();
@@ -14,6 +15,7 @@ export default function NewAccountForm({ action, initial, onSubmit }) {
   const [email, setEmail] = useState(initial?.email ?? '');
   const [password, setPassword] = useState('');
   const { run, busy, error } = useAction(() => onSubmit({ name, email, password }));
+  const errors = useFieldErrors(error);
 
   return (
     <>
@@ -21,18 +23,20 @@ export default function NewAccountForm({ action, initial, onSubmit }) {
         label={t('account.name')}
         autoComplete="name"
         maxLength={LIMITS.nameLength}
+        error={errors.name}
         value={name}
         onChangeText={setName}
       />
-      <EmailField value={email} onChangeText={setEmail} />
+      <EmailField error={errors.email} value={email} onChangeText={setEmail} />
       <PasswordField
         autoComplete="new-password"
-        hint={t('account.passwordHint', { length: LIMITS.passwordLength })}
+        hint={!errors.password && t('account.passwordHint', { length: LIMITS.passwordLength })}
+        error={errors.password}
         value={password}
         onChangeText={setPassword}
         onSubmitEditing={run}
       />
-      <ErrorNotice error={error} />
+      <ErrorNotice error={errors.other} />
       <Button title={action} busy={busy} onPress={run} />
     </>
   );

@@ -1,9 +1,11 @@
-import { startTransition, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { startTransition, useCallback, useMemo, useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { labelOf } from '../../questions/choices';
 import { useTranslator } from '../../stores/settings';
 import { colors, shared, space, TOUCH_TARGET, typography } from '../../theme';
+import { directionOf } from '../../utils/languages';
+import Button from '../Button';
 import Icon from '../Icon';
 import Text from '../Text';
 import { useCoveredEdges } from '../useCoveredEdges';
@@ -11,20 +13,9 @@ import { useChoiceMatches } from './useChoiceMatches';
 
 const SearchIcon = () => <Icon name="search" />;
 
-function Done() {
-  const { t } = useTranslator();
-  return (
-    <View style={styles.done}>
-      <Text variant="strong" color="link">
-        {t('common.done')}
-      </Text>
-    </View>
-  );
-}
-
 /** A field that opens a list of any length over the whole screen, with a search above it. */
 export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props }) {
-  const { choices, label, invalid } = props;
+  const { choices, label, language, invalid } = props;
   const { t, formatNumber } = useTranslator();
   const { top, bottom } = useCoveredEdges();
   const [isOpen, setOpen] = useState(false);
@@ -32,6 +23,18 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
   const { matches, showMore } = useChoiceMatches(props, isOpen, query);
   // A row is keyed by its choice, so that new results cannot change it under a finger.
   const items = useMemo(() => matches.map((value) => ({ value })), [matches]);
+
+  const Done = useCallback(
+    () => (
+      <Button
+        variant="link"
+        title={t('common.done')}
+        onPress={() => setOpen(false)}
+        style={styles.done}
+      />
+    ),
+    [t, setOpen],
+  );
 
   const summary =
     !multiple && chosen.length
@@ -55,6 +58,7 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
         accessibilityRole: 'button',
         'aria-label': `${label}: ${summary}`,
         'aria-expanded': isOpen,
+        tabIndex: 0,
       }}
       modalProps={{ 'aria-label': label, supportedOrientations: ['portrait', 'landscape'] }}
       searchTextInputProps={{
@@ -69,12 +73,18 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
       flatListProps={{
         role: multiple ? 'group' : 'radiogroup',
         'aria-label': label,
+        dir: directionOf(language),
         keyboardShouldPersistTaps: 'handled',
         automaticallyAdjustKeyboardInsets: true,
         windowSize: 3,
         // The picker's own is new at every key, which would draw the whole list again.
         ItemSeparatorComponent: null,
         contentContainerStyle: [shared.column, styles.list],
+        ListHeaderComponent: (
+          <Text variant="label" numberOfLines={2}>
+            {label}
+          </Text>
+        ),
         ListEmptyComponent: <Text color="muted">{t('answers.noMatches')}</Text>,
         renderItem: ({ item }) => renderChoice(choices[item.value], item.value, afterChoosing),
         onEndReached: showMore,
@@ -83,6 +93,7 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
       ArrowDownIconComponent={SearchIcon}
       ArrowUpIconComponent={SearchIcon}
       CloseIconComponent={Done}
+      closeIconContainerStyle={styles.aroundDone}
       style={[shared.input, invalid && shared.invalid]}
       textStyle={[typography.body, styles.text]}
       searchContainerStyle={styles.bar}
@@ -96,6 +107,8 @@ const styles = StyleSheet.create({
   sheet: { flex: 1, backgroundColor: colors.ground },
   bar: { padding: space.sm, borderBottomColor: colors.line, backgroundColor: colors.card },
   search: { flex: 1, minWidth: 0 },
-  done: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: space.sm },
+  // The picker wraps our button in its own, which has no role. Hidden, that one takes no focus.
+  aroundDone: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
+  done: { minWidth: TOUCH_TARGET, ...Platform.select({ web: { visibility: 'visible' } }) },
   list: { gap: space.sm, padding: space.sm },
 });

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
+import { useTextScale } from '../useTextScale';
 import TypedAnswer from './TypedAnswer';
 
 const SEPARATORS = /[\s/.,:+-]/g;
@@ -12,7 +13,7 @@ const DIGIT_WIDTH = 14;
  */
 export default function DigitFields({ label, fields, format, value, children, ...props }) {
   const { autoFocus, onChange, onSubmit } = props;
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const inputs = useRef([]);
   // A month typed as "1" is stored as "01", and must still be able to become "12".
   const [typed, setTyped] = useState(null);
@@ -45,7 +46,7 @@ export default function DigitFields({ label, fields, format, value, children, ..
             },
             hideLabel: false,
             inputMode: 'numeric',
-            style: { width: digits * DIGIT_WIDTH * fontScale + 2 * space.lg },
+            inputStyle: { width: digits * DIGIT_WIDTH * textScale + 2 * space.lg },
           }}
         />
       ))}

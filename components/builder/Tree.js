@@ -1,6 +1,6 @@
 import { useLocale } from '@react-navigation/native';
 import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { visibleRows } from '../../stores/builder/treeRows';
 import { useDefinition, useEditor, useEditorState } from '../../stores/builder/useEditor';
@@ -8,6 +8,7 @@ import { useTranslator } from '../../stores/settings';
 import { colors, TOUCH_TARGET } from '../../theme';
 import Badge from '../Badge';
 import EmptyState from '../EmptyState';
+import { useTextScale } from '../useTextScale';
 import { indentOf, treeDrag } from './treeDrag';
 import TreeRow from './TreeRow';
 
@@ -33,7 +34,7 @@ const Rows = memo(function Rows({ nodes, visit }) {
   const rows = useMemo(() => visibleRows({ children: nodes }, collapsed), [nodes, collapsed]);
   const troubled = useMemo(() => new Set(problems.map(({ key }) => key)), [problems]);
 
-  const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(useWindowDimensions().fontScale, 1));
+  const rowHeight = Math.ceil(ROW_HEIGHT * Math.max(useTextScale(), 1));
   const isRightToLeft = useLocale().direction === 'rtl';
   const [drag, setDrag] = useState(null);
   const { gesture, listProps, revealSelected } = useMemo(

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useField } from '../../stores/field';
 import { useTranslator } from '../../stores/settings';
-import { RADIUS, shared, space, TOUCH_TARGET } from '../../theme';
+import { BAR_TEXT_SCALE, RADIUS, shared, space, TOUCH_TARGET } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
 
@@ -15,7 +15,7 @@ function Link({ route, icon, title, color }) {
       style={({ pressed }) => [styles.link, pressed && shared.pressed]}
     >
       <Icon name={icon} size={24} color={color} />
-      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {title}
       </Text>
     </Pressable>

@@ -9,6 +9,10 @@ import Button from '../Button';
 import Card from '../Card';
 import Notice from '../Notice';
 import Text from '../Text';
+import { useTextScale } from '../useTextScale';
+
+// With less room than this beside it, the button goes below the words.
+const WORDS_WIDTH = 120;
 
 function Problem() {
   const { t, describeError } = useTranslator();
@@ -28,11 +32,12 @@ export default function SyncCard() {
   const lastSync = useField((state) => state.lastSync);
   const syncing = useField((state) => state.syncing);
   const isActive = useMember()?.status === 'active';
+  const textScale = useTextScale();
 
   return (
     <Card style={styles.card}>
       <View style={shared.wrap}>
-        <View role="status" style={styles.words}>
+        <View role="status" style={[styles.words, { flexBasis: WORDS_WIDTH * textScale }]}>
           <Text variant="strong">{count ? t('field.unsent', { count }) : t('field.allSent')}</Text>
           <Text variant="small" color="muted">
             {lastSync
@@ -57,6 +62,6 @@ export default function SyncCard() {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  words: { flexGrow: 1, flexShrink: 1 },
   button: { paddingHorizontal: space.md },
 });

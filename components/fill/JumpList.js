@@ -2,7 +2,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useFill } from '../../stores/fill/context';
 import { outlineOf, tally } from '../../stores/fill/outline';
 import { useTranslator } from '../../stores/settings';
-import { colors, space } from '../../theme';
+import { colors, shared, space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
 import Dialog from '../Dialog';
@@ -25,9 +25,9 @@ export default function JumpList() {
         complete={isComplete(standing)}
         aria-current={isCurrent ? 'step' : undefined}
         onPress={() => goTo(entry.start)}
-        style={[styles.entry, isCurrent && styles.current, { marginStart }]}
+        style={[shared.wrap, styles.entry, isCurrent && styles.current, { marginStart }]}
       >
-        <Text variant={isCurrent ? 'strong' : 'body'} numberOfLines={2}>
+        <Text variant={isCurrent ? 'strong' : 'body'} numberOfLines={2} style={shared.shrink}>
           {nameAt(interview, entry.path)}
         </Text>
         <TallyBadge tally={standing} />
@@ -54,6 +54,6 @@ export default function JumpList() {
 
 const styles = StyleSheet.create({
   list: { gap: space.sm },
-  entry: { gap: space.xs, padding: space.md },
+  entry: { justifyContent: 'space-between', gap: space.xs, padding: space.md },
   current: { backgroundColor: colors.accentSoft },
 });

@@ -1,9 +1,10 @@
-import { Platform } from 'react-native';
+import { View } from 'react-native';
 import { useFill } from '../../stores/fill/context';
 import { useTranslator } from '../../stores/settings';
+import { shared } from '../../theme';
 import { languageName } from '../../utils/languages';
+import ChoiceRow from '../answers/ChoiceRow';
 import Dialog from '../Dialog';
-import Select from '../Select';
 
 export default function LanguageDialog() {
   const { t } = useTranslator();
@@ -11,19 +12,22 @@ export default function LanguageDialog() {
 
   function choose(chosen) {
     setLanguage(chosen);
-    // The iPhone's wheel reports each language at which it pauses.
-    if (Platform.OS !== 'ios') closeDialog();
+    closeDialog();
   }
 
   return (
     <Dialog title={t('fill.language')} onClose={closeDialog}>
-      <Select
-        hideLabel
-        label={t('fill.language')}
-        value={language}
-        options={definition.languages.map((value) => ({ value, label: languageName(value) }))}
-        onChange={choose}
-      />
+      <View role="radiogroup" aria-label={t('fill.language')} style={shared.stack}>
+        {definition.languages.map((code) => (
+          <ChoiceRow
+            key={code}
+            role="radio"
+            label={languageName(code)}
+            checked={code === language}
+            onPress={() => choose(code)}
+          />
+        ))}
+      </View>
     </Dialog>
   );
 }

@@ -61,7 +61,7 @@ function QuestionCard({ question, facts, isAlone, isChecked, revealCount, reveal
         style={styles.label}
         aria-live={isAlone ? 'polite' : undefined}
       >
-        {required && (
+        {required && !readOnly && (
           <Text aria-hidden variant="strong" color="danger">
             {'\u00A0*'}
           </Text>
@@ -111,6 +111,6 @@ export default memo(QuestionCard, isUnchanged);
 const styles = StyleSheet.create({
   card: { gap: space.sm },
   // Regular, so that the author's bold stands out.
-  label: { fontFamily: fonts.regular },
+  label: fonts.regular,
   guidance: { alignSelf: 'flex-start', paddingHorizontal: 0 },
 });

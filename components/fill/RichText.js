@@ -29,7 +29,7 @@ export default function RichText({ parts, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  bold: { fontFamily: fonts.bold },
+  bold: fonts.bold,
   italic: { fontStyle: 'italic' },
   link: { color: colors.link, textDecorationLine: 'underline' },
 });

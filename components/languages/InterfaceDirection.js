@@ -1,22 +1,23 @@
 import { useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useDirection, useTranslator } from '../../stores/settings';
 import { shared } from '../../theme';
+import Direction from '../Direction';
 
 /** Mirrors the whole app for a right-to-left language, with no restart. */
 export default function InterfaceDirection({ children }) {
   const { language } = useTranslator();
   const direction = useDirection();
-  const isWeb = Platform.OS === 'web';
 
   // Dialogs are drawn outside this view, and take their direction from the page.
   useEffect(() => {
-    if (isWeb) Object.assign(document.documentElement, { lang: language, dir: direction });
-  }, [isWeb, language, direction]);
+    if (Platform.OS === 'web')
+      Object.assign(document.documentElement, { lang: language, dir: direction });
+  }, [language, direction]);
 
   return (
-    <View dir={direction} style={[shared.fill, !isWeb && { direction }]}>
+    <Direction direction={direction} style={shared.fill}>
       {children}
-    </View>
+    </Direction>
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MARK_KINDS } from '../../map/marks';
 import { useTranslator } from '../../stores/settings';
-import { shared, space } from '../../theme';
+import { BAR_TEXT_SCALE, shared, space } from '../../theme';
 import Text from '../Text';
 import Mark from './Mark';
 
@@ -13,7 +13,7 @@ export default memo(function Legend({ points }) {
   for (const { kind } of points) counts[kind] = (counts[kind] ?? 0) + 1;
   if (!points.length) {
     return (
-      <Text variant="small" color="muted">
+      <Text variant="small" color="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
         {t('map.noPoints')}
       </Text>
     );
@@ -23,7 +23,10 @@ export default memo(function Legend({ points }) {
       {MARK_KINDS.filter((kind) => counts[kind]).map((kind) => (
         <View key={kind} style={[shared.row, styles.entry]}>
           <Mark kind={kind} size={16} />
-          <Text variant="small">{`${t(`map.kinds.${kind}`)} ${formatNumber(counts[kind])}`}</Text>
+          <Text
+            variant="small"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >{`${t(`map.kinds.${kind}`)} ${formatNumber(counts[kind])}`}</Text>
         </View>
       ))}
     </View>

@@ -33,7 +33,15 @@ export default function MapButtons({ following, onFollow, onZoom }) {
 }
 
 const styles = StyleSheet.create({
-  column: { position: 'absolute', top: space.sm, end: space.sm, gap: space.xs },
+  // On a low map the buttons go on in a second column.
+  column: {
+    position: 'absolute',
+    inset: space.sm,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: space.xs,
+    pointerEvents: 'box-none',
+  },
   button: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
   following: { borderColor: colors.link, backgroundColor: colors.linkSoft },
 });

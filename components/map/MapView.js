@@ -6,7 +6,8 @@ import MapFrame from '../../map/MapFrame';
 import { useBasemaps } from '../../stores/map/useBasemaps';
 import { useTranslator } from '../../stores/settings';
 import { useLoad } from '../../stores/useLoad';
-import { colors, shared, space, TOUCH_TARGET } from '../../theme';
+import { BAR_TEXT_SCALE, colors, shared, space, TOUCH_TARGET } from '../../theme';
+import Direction from '../Direction';
 import Notice from '../Notice';
 import Text from '../Text';
 import MapButtons from './MapButtons';
@@ -68,8 +69,15 @@ export default function MapView({
   const isBusy = Boolean(busy || loading);
   const error = under.error ?? tileError;
   const credits = [...new Set(under.basemaps?.map(({ credit }) => credit))].join(' ').trim();
+  // The page keeps its scale and logo on the left, so what lies over it does not flip either.
   return (
-    <View role="group" aria-label={t('map.title')} aria-busy={isBusy} style={[styles.map, style]}>
+    <Direction
+      direction="ltr"
+      role="group"
+      aria-label={t('map.title')}
+      aria-busy={isBusy}
+      style={[styles.map, style]}
+    >
       <View style={[shared.fill, !interactive && styles.untouchable]}>
         {html.data && !asleep && (
           <MapFrame key={page} html={html.data} label={t('map.title')} bridge={bridge} />
@@ -78,20 +86,24 @@ export default function MapView({
       {isBusy && <ActivityIndicator aria-hidden color={colors.muted} style={styles.spinner} />}
       {error && <Notice tone="warning" text={describeError(error)} style={styles.problem} />}
       {credits ? (
-        <Text variant="small" color="muted" maxFontSizeMultiplier={1.2} style={styles.credits}>
+        <Text
+          variant="credit"
+          color="muted"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={styles.credits}
+        >
           {credits}
         </Text>
       ) : null}
       <MapButtons following={following} onFollow={onFollow} onZoom={bridge.zoom} />
-    </View>
+    </Direction>
   );
 }
 
 const overMap = { position: 'absolute', pointerEvents: 'none' };
 
 const styles = StyleSheet.create({
-  // The page keeps its scale and logo on the left, so what lies over it does not flip either.
-  map: { direction: 'ltr', overflow: 'hidden', backgroundColor: colors.pressed },
+  map: { overflow: 'hidden', backgroundColor: colors.pressed },
   untouchable: { pointerEvents: 'none' },
   spinner: { ...overMap, inset: 0 },
   problem: { ...overMap, top: space.sm, start: space.sm, end: TOUCH_TARGET + space.lg },
@@ -101,8 +113,6 @@ const styles = StyleSheet.create({
     bottom: 0,
     maxWidth: '60%',
     paddingHorizontal: space.xs,
-    fontSize: 11,
-    lineHeight: 16,
     backgroundColor: colors.card,
   },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useTranslator } from '../../stores/settings';
 import { shared, space } from '../../theme';
-import Button from '../Button';
 import ErrorNotice from '../ErrorNotice';
+import IconButton from '../IconButton';
 import Text from '../Text';
 import CaptureButton from './CaptureButton';
 import LowStorageWarning from './LowStorageWarning';
@@ -21,25 +21,28 @@ export default function CaptureField({ mode, icon, capture, Value, onStart, ...a
       {shown}
       <LowStorageWarning key={media?.id} />
       <ErrorNotice error={error} onRetry={retry} />
-      <CaptureButton
-        mode={mode}
-        icon={icon}
-        title={title}
-        aria-label={named(title)}
-        busy={busy}
-        onStart={onStart}
-        style={[!media && styles.empty, answer.invalid && shared.invalid]}
-      />
-      {media && (
-        <Button
-          variant="link"
-          icon="trash-outline"
-          title={t('common.remove')}
-          aria-label={named(t('common.remove'))}
-          disabled={busy}
-          onPress={remove}
-        />
-      )}
+      <View style={shared.row}>
+        <View style={[shared.fill, styles.field]}>
+          <CaptureButton
+            mode={mode}
+            icon={icon}
+            title={title}
+            aria-label={named(title)}
+            busy={busy}
+            onStart={onStart}
+            style={[!media && styles.empty, answer.invalid && shared.invalid]}
+          />
+        </View>
+        {media && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={named(t('common.remove'))}
+            disabled={busy}
+            onPress={remove}
+          />
+        )}
+      </View>
     </View>
   );
 }

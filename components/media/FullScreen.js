@@ -1,13 +1,15 @@
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
-import { useTranslator } from '../../stores/settings';
-import { colors, shared, space } from '../../theme';
+import { useDirection, useTranslator } from '../../stores/settings';
+import { BAR_TEXT_SCALE, colors, shared, space } from '../../theme';
+import Direction from '../Direction';
 import IconButton from '../IconButton';
 import Text from '../Text';
 
 /** Covers the whole screen for as long as it is rendered. */
 export default function FullScreen({ title, onClose, children }) {
   const { t } = useTranslator();
+  const direction = useDirection();
   return (
     <Modal
       aria-label={title}
@@ -18,13 +20,20 @@ export default function FullScreen({ title, onClose, children }) {
     >
       <SafeAreaProvider>
         <SafeAreaView style={styles.screen}>
-          <View style={[shared.row, styles.header]}>
-            <Text variant="strong" numberOfLines={2} style={shared.fill}>
-              {title}
-            </Text>
-            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-          </View>
-          {children}
+          <Direction direction={direction} style={shared.fill}>
+            <View style={[shared.row, styles.header]}>
+              <Text
+                variant="strong"
+                numberOfLines={2}
+                maxFontSizeMultiplier={BAR_TEXT_SCALE}
+                style={shared.fill}
+              >
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {children}
+          </Direction>
         </SafeAreaView>
       </SafeAreaProvider>
     </Modal>

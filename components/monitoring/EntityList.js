@@ -65,19 +65,21 @@ export default function EntityList({ surveyId }) {
       padded={false}
       footer={<Button icon="add" title={t('monitoring.new')} onPress={register} />}
     >
-      <TextField
-        hideLabel
-        label={t('common.search')}
-        placeholder={t('common.search')}
-        inputMode="search"
-        autoCorrect={false}
-        maxLength={LIMITS.nameLength}
-        value={typed}
-        onChangeText={setTyped}
-        style={styles.search}
-      />
+      {entities.data?.length !== 0 && (
+        <TextField
+          hideLabel
+          label={t('common.search')}
+          placeholder={t('common.search')}
+          inputMode="search"
+          autoCorrect={false}
+          maxLength={LIMITS.nameLength}
+          value={typed}
+          onChangeText={setTyped}
+          style={styles.search}
+        />
+      )}
       <View style={shared.fill}>
-        <Loaded state={entities}>
+        <Loaded wholeScreen state={entities}>
           {(all) => <Matches surveyId={surveyId} entities={all} query={query} />}
         </Loaded>
       </View>

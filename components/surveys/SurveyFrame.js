@@ -48,7 +48,9 @@ export default function SurveyFrame({ children }) {
   return (
     <View style={shared.fill}>
       <Tabs tabs={tabs} value={name} onChange={open} />
-      <Loaded state={survey}>{children}</Loaded>
+      <Loaded wholeScreen state={survey}>
+        {children}
+      </Loaded>
     </View>
   );
 }

@@ -61,7 +61,7 @@ export class FillPage {
 
   async setLanguage(name) {
     await button(this.scope, 'Form language').click();
-    await this.dialog.getByRole('combobox').selectOption({ label: name });
+    await this.dialog.getByRole('radio', { name }).click();
   }
 
   async review() {

@@ -1,13 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import ChoiceRow from '../../components/answers/ChoiceRow';
 import ClearButton from '../../components/answers/ClearButton';
 import InBatches from '../../components/answers/InBatches';
 import ChoiceImage from '../../components/media/ChoiceImage';
+import { useTextScale } from '../../components/useTextScale';
 import { space } from '../../theme';
 import { labelOf } from '../choices';
 
+// Below this width, counted at the normal size of text, two labels side by side would break.
+const TWO_TILES = 240;
+
 export default function ImageChoiceAnswer(props) {
   const { value, choices, label, readOnly, onChange } = props;
+  const fitsTwo = useWindowDimensions().width / useTextScale() >= TWO_TILES;
   const renderChoice = (choice, index) => (
     <ChoiceRow
       key={index}
@@ -17,7 +22,7 @@ export default function ImageChoiceAnswer(props) {
       checked={choice.value === value}
       disabled={readOnly}
       onPress={() => onChange(choice.value)}
-      style={styles.tile}
+      style={[styles.tile, fitsTwo && styles.half]}
     />
   );
   return (
@@ -37,5 +42,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     rowGap: space.sm,
   },
-  tile: { width: '48.5%', justifyContent: 'flex-start', padding: space.sm },
+  tile: { width: '100%', justifyContent: 'flex-start', padding: space.sm },
+  half: { width: '48.5%' },
 });

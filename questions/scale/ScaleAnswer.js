@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import ClearButton from '../../components/answers/ClearButton';
 import IconButton from '../../components/IconButton';
 import Text from '../../components/Text';
+import { useTextScale } from '../../components/useTextScale';
 import { useTranslator } from '../../stores/settings';
 import { colors, shared, TOUCH_TARGET, typography } from '../../theme';
 import { stopsOf } from './stops';
@@ -18,6 +19,18 @@ const KEY_MOVES = {
   End: Infinity,
 };
 
+const CHARACTERS_ACROSS = 12;
+
+/** The values under the slider: all if they fit, and else its two ends. */
+function marksOf({ last, valueAt }, textScale) {
+  const first = Array.from({ length: Math.min(last, CHARACTERS_ACROSS) + 1 }, (_, at) =>
+    valueAt(at),
+  );
+  return first.join('').length * textScale <= CHARACTERS_ACROSS
+    ? first
+    : [valueAt(0), valueAt(last)];
+}
+
 export default function ScaleAnswer(props) {
   const { question, value, label, readOnly, onChange } = props;
   const { t } = useTranslator();
@@ -27,6 +40,8 @@ export default function ScaleAnswer(props) {
   const notches = Math.min(last, MOST_NOTCHES) || 1;
   const stopsPerNotch = last / notches || 1;
   const reading = isSet ? String(value) : t('answers.notSet');
+
+  const marks = marksOf({ last, valueAt }, useTextScale());
 
   const move = (stops) => onChange(valueAt(stop + stops));
   const slide = (notch) => onChange(valueAt(notch * stopsPerNotch));
@@ -77,8 +92,11 @@ export default function ScaleAnswer(props) {
         style={styles.slider}
       />
       <View aria-hidden style={[shared.row, styles.spread]}>
-        <Text color="muted">{valueAt(0)}</Text>
-        <Text color="muted">{valueAt(last)}</Text>
+        {marks.map((mark, index) => (
+          <Text key={index} color="muted" style={styles.mark}>
+            {mark}
+          </Text>
+        ))}
       </View>
       <ClearButton {...props} />
     </View>
@@ -89,5 +107,6 @@ const styles = StyleSheet.create({
   scale: { width: '100%' },
   spread: { justifyContent: 'space-between' },
   stepper: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
+  mark: { minWidth: 20, textAlign: 'center' },
   slider: { height: TOUCH_TARGET },
 });

@@ -3,11 +3,14 @@ import InBatches from '../../components/answers/InBatches';
 import Card from '../../components/Card';
 import Field from '../../components/Field';
 import Text from '../../components/Text';
+import { useTextScale } from '../../components/useTextScale';
 import { choicesOf, TYPES } from '../../functions/engine/index.js';
 import { space } from '../../theme';
 import { labelOf } from '../choices';
 import { CELL_TYPES } from './cellTypes';
 import { cellOf, withCell } from './cells';
+
+const NUMBER_WIDTH = 120;
 
 const isNumber = ({ type }) => type === 'integer' || type === 'decimal';
 // While one cell holds bad text the table has no value, but what was picked must stay in view.
@@ -16,6 +19,7 @@ const isPicked = ({ type }) => TYPES[type].hasChoices || type === 'scale';
 /** Each row is a card that holds its cells, so that any table fits the narrowest phone. */
 export default function TableAnswer(props) {
   const { question, raw, value, definition, language, languages, invalidCell } = props;
+  const narrow = { flexGrow: 1, flexShrink: 1, flexBasis: NUMBER_WIDTH * useTextScale() };
 
   function renderCell(row, column) {
     const { Answer } = CELL_TYPES[column.type];
@@ -24,7 +28,7 @@ export default function TableAnswer(props) {
       <Field
         key={column.key}
         label={column.required ? `${heading}\u00A0*` : heading}
-        style={isNumber(column) ? styles.narrow : styles.wide}
+        style={isNumber(column) ? narrow : styles.wide}
       >
         <Answer
           question={column}
@@ -56,6 +60,5 @@ export default function TableAnswer(props) {
 const styles = StyleSheet.create({
   row: { padding: space.md },
   cells: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  narrow: { flexGrow: 1, flexBasis: 120 },
   wide: { flexGrow: 2, flexShrink: 1, flexBasis: 260 },
 });

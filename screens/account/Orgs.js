@@ -57,7 +57,12 @@ export default function Orgs() {
           onSubmitEditing={creating.run}
         />
         <ErrorNotice error={creating.error} />
-        <Button title={t('account.createOrg')} busy={creating.busy} onPress={creating.run} />
+        <Button
+          variant={memberships.length ? 'secondary' : 'primary'}
+          title={t('account.createOrg')}
+          busy={creating.busy}
+          onPress={creating.run}
+        />
       </Card>
       <SignOutButton />
     </Screen>

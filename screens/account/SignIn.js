@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import EmailField from '../../components/account/EmailField';
 import PasswordField from '../../components/account/PasswordField';
+import { useFieldErrors } from '../../components/account/useFieldErrors';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
@@ -21,6 +22,7 @@ export default function SignIn({ navigation }) {
   const [email, setEmail] = useState('');
   const [password, setPassword] = useState('');
   const { run, busy, error } = useAction(() => signIn(email, password));
+  const errors = useFieldErrors(error);
 
   return (
     <SafeAreaView edges={['top']} style={shared.fill}>
@@ -35,10 +37,15 @@ export default function SignIn({ navigation }) {
               {t('account.tagline')}
             </Text>
           </View>
-          <EmailField value={email} onChangeText={setEmail} />
-          <PasswordField value={password} onChangeText={setPassword} onSubmitEditing={run} />
+          <EmailField error={errors.email} value={email} onChangeText={setEmail} />
+          <PasswordField
+            error={errors.password}
+            value={password}
+            onChangeText={setPassword}
+            onSubmitEditing={run}
+          />
           {online ? (
-            <ErrorNotice error={error} />
+            <ErrorNotice error={errors.other} />
           ) : (
             <Notice tone="warning" icon="cloud-offline-outline" text={t('account.connectOnce')} />
           )}
@@ -53,7 +60,7 @@ export default function SignIn({ navigation }) {
             title={t('account.forgotPassword')}
             onPress={() => navigation.navigate('ResetPassword')}
           />
-          <InterfaceLanguageSelect />
+          <InterfaceLanguageSelect hideLabel />
         </View>
       </Screen>
     </SafeAreaView>
@@ -63,6 +70,6 @@ export default function SignIn({ navigation }) {
 const styles = StyleSheet.create({
   form: { width: '100%', maxWidth: 400, margin: 'auto', gap: space.md },
   brand: { alignItems: 'center' },
-  logo: { width: 56, height: 56, marginBottom: space.sm, borderRadius: space.md },
+  logo: { width: 48, height: 48, marginBottom: space.sm, borderRadius: space.md },
   centered: { textAlign: 'center' },
 });

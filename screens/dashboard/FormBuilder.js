@@ -8,7 +8,7 @@ import { EditorContext, useOpenEditor } from '../../stores/builder/useEditor';
 function SurveyDraft({ survey }) {
   return (
     <Screen wide scroll={false} padded={false}>
-      <Loaded state={useOpenEditor(survey)}>
+      <Loaded wholeScreen state={useOpenEditor(survey)}>
         {(editor) => (
           <EditorContext value={editor}>
             <MediaScope surveyId={survey.id}>

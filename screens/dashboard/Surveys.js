@@ -63,7 +63,7 @@ export default function Surveys({ navigation }) {
 
   return (
     <Screen wide scroll={false} padded={false}>
-      <Loaded state={list}>
+      <Loaded wholeScreen state={list}>
         {({ total, rows }) =>
           total === 0 ? (
             noSurveys

@@ -49,7 +49,9 @@ export default function Team({ navigation, route: { params } }) {
         value={tab}
         onChange={open}
       />
-      <Loaded state={state}>{() => content[tab]}</Loaded>
+      <Loaded wholeScreen state={state}>
+        {() => content[tab]}
+      </Loaded>
     </View>
   );
 }

@@ -14,7 +14,7 @@ import { useVersion } from '../../stores/versions';
 
 function VersionPreview({ survey, version, onClose }) {
   return (
-    <Loaded state={useVersion(survey.id, version)}>
+    <Loaded wholeScreen state={useVersion(survey.id, version)}>
       {({ definition }) => (
         <PreviewPane surveyId={survey.id} definition={definition} onClose={onClose} />
       )}
