@@ -15,7 +15,7 @@ const isWorkbook = ({ name }) => !/\.csv$/i.test(name);
 
 export const downloadTemplate = () => saveWorkbook('questionnaire.xlsx', TEMPLATE);
 
-/** Reads the files that the user picks or drops. Lists that come later join the last workbook. */
+/** Reads the files that the user picks or drops. Lists stay until a workbook of another name comes. */
 export function useFormImport() {
   const [files, setFiles] = useState([]);
   const [step, setStep] = useState(IMPORT_STEPS[0]);
@@ -30,10 +30,8 @@ export function useFormImport() {
     const added = await Promise.all(
       chosen.map(async ({ name, size, read }) => ({ name, bytes: await read(0, size) })),
     );
-    const kept = added.some(isWorkbook)
-      ? []
-      : files.filter(({ name }) => !added.some((file) => file.name === name));
-    const all = [...kept, ...added];
+    const kept = files.filter(({ name }) => !added.some((file) => file.name === name));
+    const all = added.some(isWorkbook) && kept.some(isWorkbook) ? added : [...kept, ...added];
     setFiles(all);
     const imported = await importInBackground(all, setStep);
     setResult({

@@ -64,13 +64,19 @@ test('a dropped list completes a workbook, as a new draft of a survey', async ({
   await screen.choose({ 'half.xlsx': template.subarray(0, template.length / 2) });
   await expect(text(page, 'half.xlsx is cut short')).toBeVisible();
 
-  await screen.choose({
-    'form.xlsx': writeWorkbook({
-      survey: [HEADER, ['select_one_from_file towns.csv', 'town', 'Which town?']],
-    }),
-  });
+  const chooseAsking = (label) =>
+    screen.choose({
+      'form.xlsx': writeWorkbook({
+        survey: [HEADER, ['select_one_from_file towns.csv', 'town', label]],
+      }),
+    });
+  await chooseAsking('Wich town?');
   await expect(text(page, 'row 2: The list towns.csv is missing.')).toBeVisible();
   await screen.drop('towns.csv', 'name,label\nhill,Hill\n');
+  await screen.confirmButton.waitFor();
+  // The corrected workbook keeps its list.
+  await chooseAsking('Which town?');
+  await text(page, 'Which town?').waitFor();
   await page.getByLabel('Import as').selectOption({ label: 'A new draft of Towns' });
   await screen.confirmButton.click();
   await button(page, 'Replace').click();

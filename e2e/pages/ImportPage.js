@@ -6,13 +6,18 @@ export class ImportPage {
     this.confirmButton = button(page, 'Confirm');
   }
 
-  /** Picks files, given as bytes by name. */
-  async choose(files) {
+  /** Answers the file chooser, as Playwright's setFiles does. */
+  async pick(files) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       button(this.page, 'Choose files').click(),
     ]);
-    await chooser.setFiles(
+    await chooser.setFiles(files);
+  }
+
+  /** Picks files, given as bytes by name. */
+  choose(files) {
+    return this.pick(
       Object.entries(files).map(([name, bytes]) => ({
         name,
         mimeType: 'application/octet-stream',

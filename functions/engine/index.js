@@ -2,6 +2,7 @@ export { compileForm } from './compile/compileForm.js';
 export { formWarnings } from './compile/warnings.js';
 export { baselineIn, locationIn, mediaIn } from './definition/answers.js';
 export { EXPRESSION_FIELDS, isValidKey, TEXT_FIELDS } from './definition/fields.js';
+export { fileListName, lookupsIn } from './definition/lookups.js';
 export { referencesOf, renameKey } from './definition/references.js';
 export { translate } from './definition/translate.js';
 export { choicesOf, isBaseline, listQuestions } from './definition/tree.js';

@@ -30,7 +30,7 @@ export default function Import({ route, navigation }) {
     >
       <Card>
         <Text variant="heading">{t('import.pickTitle')}</Text>
-        <Text color="muted">{t('import.pickBody')}</Text>
+        {!result && <Text color="muted">{t('import.pickBody')}</Text>}
         <View style={shared.wrap}>
           <Button
             variant={isClean ? 'secondary' : 'primary'}

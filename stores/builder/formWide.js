@@ -1,6 +1,7 @@
 // Edits that reach across a whole definition.
 import { choiceAskers } from '../../functions/contract/formOutline.js';
 import { withoutTextsIn } from '../../functions/contract/formTexts.js';
+import { fileListName, lookupsIn } from '../../functions/engine/index.js';
 import { withFields } from './formTree';
 
 export const withLanguage = (definition, code) => ({
@@ -32,5 +33,11 @@ export const withList = (definition, name, choices) =>
 export function listUsers(definition) {
   const users = new Map(Object.keys(definition.lists ?? {}).map((name) => [name, []]));
   for (const { key, asker } of choiceAskers(definition)) users.get(asker.list)?.push(key);
+  function addLookups(item) {
+    for (const { name } of lookupsIn(item))
+      (users.get(fileListName(name)) ?? users.get(name))?.push(item.key);
+    item.children?.forEach(addLookups);
+  }
+  addLookups(definition);
   return users;
 }

@@ -1,3 +1,4 @@
+import { fileListName } from '../../functions/engine/index.js';
 import { plainName } from '../spreadsheet/rows.js';
 import { columnsNamedBy, searchedRows } from './search.js';
 import { checkCells, MEDIA_COLUMNS, UNTAGGED } from './table.js';
@@ -31,7 +32,6 @@ function groupByList(table, findings) {
 const fills = (table, wanted) => table.columns.some(({ name }) => name === wanted);
 const hasColumn = (table, wanted) => fills(table, wanted) || table.titles.includes(wanted);
 const valueColumnOf = (table) => (fills(table, 'name') ? 'name' : 'value');
-const csvNamed = (name) => `${name.replace(/\.csv$/i, '')}.csv`;
 
 /** Builds the lists that questions ask for, from the choices sheets and the CSV files. */
 export function createChoiceLists({ choices, external, files }, textOf, findings) {
@@ -125,11 +125,11 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
 
     /** The list that pulldata() or instance() names. Only the second can mean a sheet's list. */
     findLookedUp(row, name, isInstance) {
-      const file = csvNamed(name);
-      const table = files.get(file.toLowerCase());
+      const file = fileListName(name);
+      const table = files.get(file);
       if (table) {
         const isNamed = table.rows.every(({ cells }) => cells.has('name'));
-        return build(file.toLowerCase(), table.rows, {
+        return build(file, table.rows, {
           valueColumn: isNamed ? 'name' : undefined,
           isOffered: false,
         });
@@ -142,7 +142,7 @@ export function createChoiceLists({ choices, external, files }, textOf, findings
     /** The list that a search() makes of a file, as the named list's rows describe it. */
     findSearched(row, name, search) {
       const listRows = fromSheets(row, name)?.rows;
-      const file = csvNamed(search.file);
+      const file = fileListName(search.file);
       const table =
         listRows && tableWith([...columnsNamedBy(listRows), ...search.columns], row, file);
       return (

@@ -1,3 +1,4 @@
+import { fileListName } from '../definition/lookups.js';
 import { choicesOf } from '../definition/tree.js';
 import { Flaw } from '../Flaw.js';
 import { isMissing, isRecord, isText } from '../json.js';
@@ -49,8 +50,7 @@ export function addSharedLists(build) {
 }
 
 /** The shared list that a lookup names: a file's, or else the one of that name. */
-export const listNamed = ({ lists }, name) =>
-  lists.get(`${name.toLowerCase().replace(/\.csv$/, '')}.csv`) ?? lists.get(name);
+export const listNamed = ({ lists }, name) => lists.get(fileListName(name)) ?? lists.get(name);
 
 /** The list of a question or a table's column, or null where it has a problem. */
 export function listFor(build, { question }, key) {

@@ -5,7 +5,7 @@ import { EXPRESSION_FIELDS, TEXT_FIELDS } from './fields.js';
 export const REFERENCE = /\$\{\s*(last-saved#)?([^\s{}]+)\s*\}/g;
 const CURRENT_PATH = /(current\(\)(?:\/[^\s/()=!<>,]+)*\/)([^\s/()=!<>,]+)/g;
 
-const LOGIC_FIELDS = [...EXPRESSION_FIELDS, 'instance_name'];
+export const LOGIC_FIELDS = [...EXPRESSION_FIELDS, 'instance_name'];
 const LABELLED_LISTS = ['choices', 'rows', 'columns'];
 
 /** Maps an array or an object, and gives the same one back where nothing changed. */

@@ -1,3 +1,4 @@
+import { listUsers } from '../../../stores/builder/formWide';
 import { fill, offered, start } from '../engine/support/forms.js';
 import { definitionOf, importSheets, rows, YES_NO } from './importing';
 
@@ -21,6 +22,7 @@ test('pulldata() reads a CSV file with any columns, in any letter case', async (
   const interview = fill(start(definition), { id: '007' });
   expect(interview.finalize().answers).toEqual({ id: '007', head: 'Second', worth: 40 });
   expect(interview.instanceName()).toBe('Blue door');
+  expect(listUsers(definition).get('homes.csv')).toEqual(['head', 'worth']);
 });
 
 test('instance() keeps a list that no question offers, and can stand in a filter', async () => {
