@@ -1,12 +1,21 @@
+import { useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useDirection } from '../stores/settings';
 import { colors, shared, space, TOUCH_TARGET } from '../theme';
 import Text from './Text';
 
 /** A row of `tabs`, each `{ value, label }`, that scrolls when it is too long. */
 export default function Tabs({ tabs, value, onChange }) {
+  const scroller = useRef(null);
+  const isRtl = useDirection() === 'rtl';
+  // Platforms disagree on where a mirrored row's offsets start, so that one is left at its start.
+  const bringIntoView = ({ nativeEvent: { layout } }) =>
+    isRtl ||
+    scroller.current?.scrollTo({ x: Math.max(layout.x - 2 * TOUCH_TARGET, 0), animated: false });
+
   return (
     <View style={styles.bar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
         <View role="tablist" style={styles.list}>
           {tabs.map((tab) => {
             const selected = tab.value === value;
@@ -15,6 +24,7 @@ export default function Tabs({ tabs, value, onChange }) {
                 key={tab.value}
                 role="tab"
                 aria-selected={selected}
+                onLayout={selected ? bringIntoView : undefined}
                 onPress={() => selected || onChange(tab.value)}
                 style={({ pressed }) => [
                   styles.tab,

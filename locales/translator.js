@@ -34,7 +34,11 @@ export function createTranslator(language) {
     formatMonth: (month) => months().format(new Date(2000, month - 1, 15)),
     /** A moment is milliseconds, ISO text, a Date or a Firestore timestamp. */
     formatDay: (moment) => days().format(toDate(moment)),
-    formatMoment: (moment) => moments().format(toDate(moment)),
+    /** A line never breaks between a time and its AM. */
+    formatMoment: (moment) =>
+      moments()
+        .format(toDate(moment))
+        .replace(/(:\d\d) /, '$1\u00A0'),
 
     formatBytes(bytes) {
       const power = Math.min(Math.floor(Math.log10(Math.max(bytes, 1)) / 3), BYTE_UNITS.length - 1);

@@ -33,7 +33,12 @@ const THEME = {
 const SCREEN_OPTIONS = {
   headerTitleStyle: { fontWeight: 'normal', ...fonts.bold },
   headerBackButtonDisplayMode: 'minimal',
-  ...(Platform.OS === 'web' && { headerLeft: (props) => <WebBackButton {...props} /> }),
+  ...(Platform.OS === 'web' && {
+    headerLeft: (props) => <WebBackButton {...props} />,
+    // A long title would run under whatever stands after it.
+    headerTitleContainerStyle: { flexShrink: 1, marginEnd: 0 },
+    headerRightContainerStyle: { flexBasis: 'auto' },
+  }),
 };
 
 function SessionStack({ session }) {

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import EmailField from '../../components/account/EmailField';
+import { useFieldErrors } from '../../components/account/useFieldErrors';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
 import Notice from '../../components/Notice';
@@ -18,12 +19,18 @@ export default function ResetPassword() {
     await resetPassword(email);
     setSentTo(email);
   });
+  const errors = useFieldErrors(error);
 
   return (
     <Screen>
       <Text>{t('account.resetBody')}</Text>
-      <EmailField value={email} onChangeText={setEmail} onSubmitEditing={run} />
-      <ErrorNotice error={error} />
+      <EmailField
+        error={errors.email}
+        value={email}
+        onChangeText={setEmail}
+        onSubmitEditing={run}
+      />
+      <ErrorNotice error={errors.other} />
       {sentTo && <Notice tone="success" text={t('account.resetSent', { email: sentTo })} />}
       <Button title={t('account.sendReset')} busy={busy} onPress={run} />
     </Screen>

@@ -25,7 +25,7 @@ export default function Surveys({ navigation }) {
   const list = useSurveyList({ archived, search });
 
   const waysToStart = isAuthor && (
-    <View style={shared.wrap}>
+    <View style={[shared.wrap, styles.waysToStart]}>
       <Button
         variant="secondary"
         icon="cloud-upload-outline"
@@ -88,5 +88,6 @@ export default function Surveys({ navigation }) {
 const styles = StyleSheet.create({
   list: { flexGrow: 1, gap: space.sm, padding: space.lg },
   tools: { columnGap: space.lg, marginBottom: space.sm },
+  waysToStart: { justifyContent: 'center' },
   search: { flexGrow: 1, flexBasis: 140 },
 });

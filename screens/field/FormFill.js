@@ -13,12 +13,6 @@ import { useDraftLifetime } from '../../stores/fill/useDraftLifetime';
 import { useTranslator } from '../../stores/settings';
 import { useLoad } from '../../stores/useLoad';
 
-// On the web a long title would run under the tools.
-const TITLE_GIVES_WAY = {
-  headerTitleContainerStyle: { flexShrink: 1, marginEnd: 0 },
-  headerRightContainerStyle: { flexBasis: 'auto' },
-};
-
 function Interview({ workspace, opened, navigation }) {
   const { store, draft } = opened;
   const { saveDraft, finalize } = useDraftLifetime(opened);
@@ -26,7 +20,7 @@ function Interview({ workspace, opened, navigation }) {
 
   useLayoutEffect(() => {
     const headerRight = () => <FillTools store={store} onSaveDraft={saveDraft} />;
-    navigation.setOptions({ headerRight, ...TITLE_GIVES_WAY, ...(title && { title }) });
+    navigation.setOptions({ headerRight, ...(title && { title }) });
     return () => navigation.setOptions({ headerRight: undefined });
   }, [navigation, title, store, saveDraft]);
 
