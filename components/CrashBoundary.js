@@ -6,7 +6,12 @@ import ErrorNotice from './ErrorNotice';
 function Crashed({ error, resetErrorBoundary }) {
   const { t } = useTranslator();
   return (
-    <EmptyState icon="bandage-outline" title={t('common.crashTitle')} body={t('common.crashBody')}>
+    <EmptyState
+      scroll
+      icon="bandage-outline"
+      title={t('common.crashTitle')}
+      body={t('common.crashBody')}
+    >
       <ErrorNotice error={error} onRetry={resetErrorBoundary} />
     </EmptyState>
   );

@@ -8,7 +8,7 @@ function ScreenError({ error, onRetry }) {
   const { t, describeError } = useTranslator();
   const icon = error.code === 'offline' ? 'cloud-offline-outline' : 'alert-circle-outline';
   return (
-    <EmptyState role="alert" icon={icon} body={describeError(error)}>
+    <EmptyState scroll role="alert" icon={icon} body={describeError(error)}>
       <Button variant="secondary" title={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );

@@ -15,6 +15,7 @@ export default function FieldFrame({ children }) {
   if (takeOver) {
     return (
       <EmptyState
+        scroll
         icon="browsers-outline"
         title={t('field.otherTab')}
         body={t('field.otherTabBody')}
@@ -26,6 +27,7 @@ export default function FieldFrame({ children }) {
   if (openError) {
     return (
       <EmptyState
+        scroll
         icon="alert-circle-outline"
         title={t('field.cannotOpen')}
         body={describeError(openError.error)}

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { boundsAround } from '../../map/geo';
 import { useField, useForm } from '../../stores/field';
 import { useFieldPoints } from '../../stores/map/useFieldPoints';
@@ -71,7 +71,11 @@ export default function FieldMap({ surveyId, entityId }) {
     <>
       {!entity && <SurveyFilter surveyId={surveyId} onChange={filter} />}
       <ErrorNotice error={error} onRetry={retry} />
-      {following && <LocationProblem {...location} />}
+      {following && (
+        <ScrollView style={styles.problem}>
+          <LocationProblem {...location} />
+        </ScrollView>
+      )}
       <PointsMap
         points={points}
         pin={entity}
@@ -93,4 +97,7 @@ export default function FieldMap({ surveyId, entityId }) {
   );
 }
 
-const styles = StyleSheet.create({ filter: { padding: space.xs } });
+const styles = StyleSheet.create({
+  filter: { padding: space.xs },
+  problem: { flexGrow: 0, maxHeight: '45%' },
+});

@@ -3,7 +3,9 @@ import { expect } from '@playwright/test';
 
 /** Fails on anything serious or critical that axe finds on the page as it is now. */
 export async function expectAccessible(page, name) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const findings = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));

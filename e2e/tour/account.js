@@ -19,6 +19,23 @@ async function tourSignedOut(visitor) {
   await visitor.stop('Join, signed out', visitor.button('joining.haveAccount'));
 }
 
+async function tourWithoutWork(visitor) {
+  const { page } = visitor;
+  await visitor.stop('Home, empty', visitor.words('field.noForms'));
+  await visitor.press('outbox.title');
+  await visitor.stop('Outbox, empty', visitor.words('outbox.none'));
+  await page.goto('/drafts/1');
+  await visitor.stop('Drafts, empty', visitor.words('drafts.none'));
+  await page.goto('/fill/1/1');
+  await visitor.stop('No such form', visitor.button('fill.toForms'));
+  await page.goto('/outbox/1');
+  await visitor.stop('No such record', page.getByRole('alert'));
+  await page.context().clearPermissions();
+  await page.goto('/map');
+  await visitor.press('map.follow');
+  await visitor.stop('Map, empty and without permission', visitor.words('permission.needed'));
+}
+
 /** A newcomer from the first screen into an org, until their sign-in expires offline. */
 export async function tourAccount(visitor, org) {
   const { page } = visitor;
@@ -37,9 +54,7 @@ export async function tourAccount(visitor, org) {
   await visitor.stop('Invitation', visitor.button('joining.accept'));
 
   await visitor.press('joining.accept');
-  await visitor.stop('Home, empty', visitor.words('field.noForms'));
-  await visitor.press('outbox.title');
-  await visitor.stop('Outbox, empty', visitor.words('outbox.none'));
+  await tourWithoutWork(visitor);
 
   await goOffline(page);
   await page.clock.setSystemTime(addDays(Date.now(), 31));

@@ -22,6 +22,25 @@ async function tourImport(visitor) {
   await visitor.stop('Import, clean', visitor.button('common.confirm'));
 }
 
+async function tourNewSurvey(visitor) {
+  await visitor.press('surveys.new');
+  await visitor.type('surveys.title', '2028');
+  await visitor.stop('New survey', visitor.dialog);
+  await visitor.press('surveys.create');
+  await visitor.stop('Form builder, empty', visitor.words('builder.emptyTitle'));
+  const empties = {
+    responses: 'responses.empty',
+    versions: 'versions.emptyTitle',
+    export: 'export.empty',
+  };
+  for (const [tab, key] of Object.entries(empties)) {
+    await openTab(visitor, `surveyTabs.${tab}`);
+    await visitor.stop(`Unpublished, ${tab}`, visitor.words(key));
+  }
+  await visitor.page.goto('/surveys/1/responses');
+  await visitor.stop('No such survey', visitor.page.getByRole('alert'));
+}
+
 async function tourBuilder(visitor) {
   const { page } = visitor;
   await openTab(visitor, 'surveyTabs.form');
@@ -84,14 +103,14 @@ export async function tourDashboard(visitor, org, reword) {
   const { page } = visitor;
   await visitor.signIn(org.admin);
   await visitor.stop('Surveys, empty', visitor.words('surveys.emptyTitle'));
+  await tourNewSurvey(visitor);
 
   const surveys = await launchDemoSurveys(org, reword);
   const { household } = surveys;
   await submitHousehold(org.enumerator, household);
   await addNewcomers(org, household);
-  await page.reload();
+  await page.goto('/');
   await visitor.stop('Surveys', visitor.words('surveys.responses', { count: 1, number: 1 }));
-  await visitor.stopAtDialog('New survey', visitor.button('surveys.new'));
   await visitor.stopAtDialog('Survey actions', visitor.button('surveys.more', household));
   await tourImport(visitor);
   await tourSurveys(visitor, surveys);

@@ -14,7 +14,7 @@ import { signIn } from '../../stores/account';
 import { useOnline } from '../../stores/connection';
 import { useTranslator } from '../../stores/settings';
 import { useAction } from '../../stores/useAction';
-import { shared, space } from '../../theme';
+import { BAR_TEXT_SCALE, shared, space } from '../../theme';
 
 export default function SignIn({ navigation }) {
   const { t } = useTranslator();
@@ -30,7 +30,7 @@ export default function SignIn({ navigation }) {
         <View style={styles.form}>
           <View style={styles.brand}>
             <Image source={require('../../assets/logo.png')} aria-hidden style={styles.logo} />
-            <Text variant="title" style={styles.centered}>
+            <Text variant="title" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.centered}>
               {t('common.appName')}
             </Text>
             <Text color="muted" style={styles.centered}>

@@ -6,6 +6,7 @@ export default function Unavailable({ navigation }) {
   const { t } = useTranslator();
   return (
     <EmptyState
+      scroll
       icon="lock-closed-outline"
       title={t('common.unavailableTitle')}
       body={t('common.unavailableBody')}

@@ -38,6 +38,7 @@ export default function Surveys({ navigation }) {
 
   const noSurveys = (
     <EmptyState
+      scroll
       icon="documents-outline"
       title={t(isAuthor ? 'surveys.emptyTitle' : 'surveys.emptyForViewer')}
       body={t(isAuthor ? 'surveys.emptyBody' : 'surveys.emptyBodyForViewer')}

@@ -30,6 +30,7 @@ function SurveyVersions({ survey }) {
   if (survey.current_version === 0) {
     return (
       <EmptyState
+        scroll
         icon="time-outline"
         title={t('versions.emptyTitle')}
         body={t('versions.emptyBody')}

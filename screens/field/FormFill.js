@@ -53,7 +53,7 @@ function Draft({ route, navigation }) {
     ? { icon: 'alert-circle-outline', title: t('fill.cannotOpen') }
     : { icon: 'checkmark-done', title: t('fill.finalizedTitle'), body: t('fill.finalizedBody') };
   return (
-    <EmptyState {...explanation}>
+    <EmptyState scroll {...explanation}>
       <ErrorNotice error={error} onRetry={retry} />
       <Button title={t('fill.toForms')} onPress={() => navigation.popTo('Home')} />
     </EmptyState>

@@ -33,7 +33,7 @@ function Submission({ id }) {
   const media = useField(({ workspace }) => workspace?.media);
   const language = useSettings(({ form_lang, ui_lang }) => form_lang ?? ui_lang);
   return (
-    <Loaded state={useSubmission(id)}>
+    <Loaded wholeScreen state={useSubmission(id)}>
       {({ record, definition, answers }) => (
         <MediaScope
           store={media}
