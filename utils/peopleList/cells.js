@@ -19,16 +19,25 @@ export const isHeader = ({ cells }) => cells.some((cell) => fieldOf(cell) === 'e
 
 export const hasAtSign = (cell) => cell.includes('@');
 
+// Word and a phone's keyboard curl quotes and lengthen dashes as they are typed.
+const straighten = (text) =>
+  text
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[\u2010-\u2015]/g, '-');
+
 export const unquote = (text) => text.trim().replace(/^(["'])(.*)\1$/s, '$2');
 
 /** A bare address, or `Name <address>`. */
 export function readMailbox(cell) {
   const [, name = '', address = cell] = /^([^<>]*)<([^<>]*)>$/.exec(cell) ?? [];
-  const email = unquote(address)
+  const email = unquote(straighten(address))
     .replace(/^mailto:/i, '')
     .toLowerCase();
   return { email, name: unquote(name) };
 }
+
+const plainTitle = (title) => plainName(straighten(title.normalize()));
 
 /** Readers for cells that name a role or surveys. `roleName` translates a role. */
 export function cellReaders({ surveys, roleName }) {
@@ -36,9 +45,8 @@ export function cellReaders({ surveys, roleName }) {
     ROLES.flatMap((role) => [role, roleName(role)].map((name) => [plainName(name), role])),
   );
   const idsByTitle = new Map();
-  const idsOf = (title) => idsByTitle.get(plainName(title.normalize())) ?? [];
-  for (const { id, title } of surveys)
-    idsByTitle.set(plainName(title.normalize()), [...idsOf(title), id]);
+  const idsOf = (title) => idsByTitle.get(plainTitle(title)) ?? [];
+  for (const { id, title } of surveys) idsByTitle.set(plainTitle(title), [...idsOf(title), id]);
 
   // A title may itself hold a separator, so text is split only where it names no survey.
   function titlesIn(text, [separator, ...others] = [/[|\n]/, ';', ',']) {

@@ -104,6 +104,12 @@ test('bare addresses may be parted by anything, and take the defaults', () => {
   expect(people).toMatchObject([...Array(4).fill(defaults), { role: 'viewer', survey_ids: [] }]);
 });
 
+test('curled quotes and long dashes still name their survey and address', () => {
+  const surveys = [{ id: 'farm', title: "Farmers' plots - north" }];
+  const { people } = paste('email,surveys\no’one@example.org,Farmers’ plots – north', { surveys });
+  expect(people).toMatchObject([{ email: "o'one@example.org", survey_ids: ['farm'] }]);
+});
+
 test('each bad row is named by its number and its cause', () => {
   const { people, faults } = csv(`early@example.org
 email,name,role,surveys
