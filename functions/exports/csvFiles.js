@@ -1,6 +1,5 @@
-import { CSV_MIME, csvFile, csvLines } from '../contract/csv.js';
+import { csvFile, csvLines } from '../contract/csv.js';
 import { headerOf } from '../contract/sheets/index.js';
-import { requireSize } from './sizeLimit.js';
 import { zipped } from './zip.js';
 
 async function* pieces(sheets, batches) {
@@ -13,21 +12,8 @@ async function* pieces(sheets, batches) {
   yield* names.map((name) => ({ name, content: '', isLast: true }));
 }
 
-export const singleCsv = {
-  extension: 'csv',
-  mime: CSV_MIME,
-  async *write(sheets, batches) {
-    let total = 0;
-    for await (const { content } of pieces(sheets, batches)) {
-      const bytes = Buffer.from(content);
-      requireSize((total += bytes.length));
-      yield bytes;
-    }
-  },
-};
+export async function* writeCsv(sheets, batches) {
+  for await (const { content } of pieces(sheets, batches)) yield Buffer.from(content);
+}
 
-export const zippedCsv = {
-  extension: 'zip',
-  mime: 'application/zip',
-  write: (sheets, batches) => zipped(pieces(sheets, batches)),
-};
+export const writeZippedCsv = (sheets, batches) => zipped(pieces(sheets, batches));

@@ -1,36 +1,56 @@
-import { inGroups } from '../contract/inGroups.js';
-import { surveySheets } from '../contract/sheets/index.js';
+import { on } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { CSV_MIME } from '../contract/csv.js';
+import { Refusal } from '../contract/refusals/index.js';
+import { layOut } from '../contract/sheets/layout.js';
 import { WEB_URL } from '../core/settings.js';
-import { singleCsv, zippedCsv } from './csvFiles.js';
+import { requireSize } from './sizeLimit.js';
 import { readSubmissions, readVersions } from './source.js';
 
-const CODEBOOK_BATCH_ROWS = 5000;
+const BATCHES_AHEAD = 8;
 
-async function chooseWriter({ format, with_codebook }, sheets) {
-  if (format === 'xlsx') return (await import('./workbook.js')).workbook;
-  return with_codebook || sheets.length > 1 ? zippedCsv : singleCsv;
+const MIMES = {
+  csv: CSV_MIME,
+  zip: 'application/zip',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
+// Writing rows takes about as long as reading them, so a second thread does it meanwhile.
+async function* writeInThread(job, batches, onRead) {
+  const writer = new Worker(new URL('./writerThread.js', import.meta.url), { workerData: job });
+  const replies = on(writer, 'message');
+  let size = 0;
+
+  async function feed() {
+    const { value: batch } = await batches.next();
+    writer.postMessage(batch);
+    if (batch) await onRead(batch.length);
+  }
+
+  try {
+    for (let fed = 0; fed < BATCHES_AHEAD; fed += 1) await feed();
+    for await (const [{ wantsMore, bytes, refusal, isDone }] of replies) {
+      if (refusal) throw Refusal.fromJSON(refusal);
+      if (isDone) return;
+      if (wantsMore) {
+        await feed();
+      } else {
+        requireSize((size += bytes.length));
+        yield bytes;
+      }
+    }
+  } finally {
+    await Promise.all([writer.terminate(), batches.return()]);
+  }
 }
 
 /** `{ extension, mime, parts }`. Submissions are read only as fast as the parts are taken. */
-export async function exportFile(selection, options) {
-  const responses = `${WEB_URL}/surveys/${selection.survey_id}/responses`;
-  const { sheets, codebook, rowsOf } = surveySheets(
-    await readVersions(selection),
-    (media, { id }) => new URL(`${responses}/${id}?file=${encodeURIComponent(media.id)}`),
-  );
-  const writer = await chooseWriter(options, sheets);
-  const appendices = writer === singleCsv ? [] : [codebook()];
-
-  /** Each is the index of a sheet, and its next rows. */
-  async function* batches() {
-    for await (const submissions of readSubmissions(selection, sheets[0].columns.length)) {
-      yield* [...rowsOf(submissions).entries()].filter(([, rows]) => rows.length);
-      await options.onRead(submissions.length);
-    }
-    for (const { rows } of appendices)
-      yield* inGroups(rows, CODEBOOK_BATCH_ROWS).map((group) => [sheets.length, group]);
-  }
-
-  const { extension, mime, write } = writer;
-  return { extension, mime, parts: write([...sheets, ...appendices], batches()) };
+export async function exportFile(selection, { format, with_codebook, onRead }) {
+  const versions = await readVersions(selection);
+  const { sheets } = layOut(versions);
+  const extension = format === 'csv' && (with_codebook || sheets.length > 1) ? 'zip' : format;
+  const responsesUrl = `${WEB_URL}/surveys/${selection.survey_id}/responses`;
+  const batches = readSubmissions(selection, sheets[0].columns.length);
+  const parts = writeInThread({ versions, extension, responsesUrl }, batches, onRead);
+  return { extension, mime: MIMES[extension], parts };
 }

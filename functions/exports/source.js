@@ -38,7 +38,7 @@ export const streamSubmissions = (selection) =>
 const BATCH_WEIGHT = 500_000;
 
 /**
- * The selected submissions as the sheets take them, in lists that stay small in memory however
+ * The selected submissions, their answers still as text, in lists that stay small in memory however
  * long the answers are, and however many blanks a row of `width` cells has.
  */
 export async function* readSubmissions(selection, width) {
@@ -51,7 +51,6 @@ export async function* readSubmissions(selection, width) {
     weight += submission.answers.length + width;
     batch.push(
       Object.assign(submission, {
-        answers: JSON.parse(submission.answers),
         enumerator: names.get(submission.member_id),
         received_at: submission.synced_at.toDate().toISOString(),
       }),

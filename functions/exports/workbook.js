@@ -33,8 +33,4 @@ async function* pieces(sheets, batches) {
   }
 }
 
-export const workbook = {
-  extension: 'xlsx',
-  mime: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-  write: (sheets, batches) => zipped(pieces(sheets, batches)),
-};
+export const writeWorkbook = (sheets, batches) => zipped(pieces(sheets, batches));
