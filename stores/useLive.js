@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { memberDocId } from '../functions/contract/ids.js';
 import { readDoc, watchDoc, watchDocs } from '../sync/database';
+import { watchChanges } from '../sync/watchChanges';
 import { AppError } from '../utils/AppError';
 import { useOnline } from './connection';
 import { getSession } from './session';
@@ -37,5 +38,16 @@ export function useLiveDoc(collection, id) {
 export function useLiveDocs(query) {
   return useLive(
     useCallback((onData, onError) => watchDocs(query, onData, catchingUp(onError)), [query]),
+  );
+}
+
+/** `useLiveDocs` by way of `watchChanges`, for a long list. It waits while `query` is false. */
+export function useLongList(query, stampField) {
+  return useLive(
+    useCallback(
+      (onData, onError) =>
+        query ? watchChanges(query, stampField, onData, catchingUp(onError)) : undefined,
+      [query, stampField],
+    ),
   );
 }

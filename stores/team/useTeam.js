@@ -9,7 +9,7 @@ import {
 } from '../../functions/contract/queries/team.js';
 import { assignableSurveys, peopleIn, reportsByUser } from '../../models/roster';
 import { useMember } from '../session';
-import { useLiveDocs } from '../useLive';
+import { useLiveDocs, useLongList } from '../useLive';
 
 /** The live documents of `describe(orgId, argument)` in the chosen org. */
 export function useOrgDocs(describe, argument) {
@@ -31,11 +31,21 @@ function useNow() {
  * not wait for the devices, so `reports` is undefined at first.
  */
 export function useTeam() {
-  const members = useOrgDocs(membersOf);
+  const { org_id } = useMember();
+  const members = useLongList(
+    useMemo(() => membersOf(org_id), [org_id]),
+    'updated_at',
+  );
   const invitations = useOrgDocs(invitationsOf);
   const allSurveys = useOrgDocs(surveysOf);
   const requests = useOrgDocs(waitingRequestsOf);
-  const devices = useOrgDocs(devicesOf);
+  const awaited = [members, invitations, allSurveys, requests];
+  const loading = awaited.some((state) => state.loading);
+  // All listeners share one stream, so asking for the devices at once would hold the list back.
+  const devices = useLongList(
+    useMemo(() => !loading && devicesOf(org_id), [loading, org_id]),
+    'reported_at',
+  );
   const now = useNow();
 
   const people = useMemo(
@@ -45,11 +55,10 @@ export function useTeam() {
   const surveys = useMemo(() => assignableSurveys(allSurveys.data ?? []), [allSurveys.data]);
   const reports = useMemo(() => devices.data && reportsByUser(devices.data), [devices.data]);
 
-  const awaited = [members, invitations, allSurveys, requests];
   const failed = [...awaited, devices].find(({ error }) => error);
   return (
     failed ?? {
-      loading: awaited.some(({ loading }) => loading),
+      loading,
       data: { people, surveys, requests: requests.data, reports, now },
     }
   );

@@ -30,6 +30,12 @@ export const joinRequestsBy = (userId) => ({
 export const surveysForAllOf = (orgId) => inOrg('surveys', orgId, ['assign_all', '==', true]);
 
 export const devicesOf = (orgId) => inOrg('devices', orgId);
+/** Those documents of `query` whose `field` is later than `moment`. */
+export const stampedAfter = (query, field, moment) => ({
+  ...query,
+  where: [...query.where, [field, '>', moment]],
+});
+
 export const countsOfMember = (orgId, memberId) =>
   inOrg('counts', orgId, ['member_id', '==', memberId]);
 export const submissionsOfOrg = (orgId) => inOrg('submissions', orgId);
