@@ -8,8 +8,10 @@ import { useGridChanges } from '../../../stores/team/useGridChanges';
 import { shared } from '../../../theme';
 import Badge from '../../Badge';
 import EmptyState from '../../EmptyState';
+import Icon from '../../Icon';
 import Screen from '../../Screen';
 import Text from '../../Text';
+import { useIsWide } from '../../useIsWide';
 import RoleFilter from '../RoleFilter';
 import SearchField from '../SearchField';
 import SurveyFilter from '../SurveyFilter';
@@ -21,6 +23,7 @@ import TargetDialog from './TargetDialog';
 export default function GridTab({ team, surveyId, onSurvey }) {
   const { t } = useTranslator();
   const grid = useGridChanges(team);
+  const isWide = useIsWide();
   const [search, setSearch] = useState('');
   const [role, setRole] = useState('');
   const [targeting, setTargeting] = useState(null);
@@ -33,10 +36,20 @@ export default function GridTab({ team, surveyId, onSurvey }) {
   const people = filterPeople(grid.people, { search, role }).filter(canBeAssigned);
   const surveys = grid.surveys.filter(({ id }) => !surveyId || id === surveyId);
   const summary = (
-    <View role="status" style={[shared.wrap, shared.fill]}>
-      <Text variant="strong">{t('team.people', { count: people.length })}</Text>
-      {grid.isSaving && <Badge tone="info" text={t('team.grid.saving')} />}
-    </View>
+    <>
+      <View role="status" style={[shared.wrap, shared.fill]}>
+        <Text variant="strong">{t('team.people', { count: people.length })}</Text>
+        {grid.isSaving && <Badge tone="info" text={t('team.grid.saving')} />}
+      </View>
+      {isWide && (
+        <View style={shared.row}>
+          <Icon name="flag-outline" size={16} color="muted" />
+          <Text variant="small" color="muted">
+            {t('team.target')}
+          </Text>
+        </View>
+      )}
+    </>
   );
 
   return (

@@ -9,16 +9,17 @@ import ErrorNotice from '../../ErrorNotice';
 import Loaded from '../../Loaded';
 import Screen from '../../Screen';
 import Text from '../../Text';
+import { useIsWide } from '../../useIsWide';
 import PersonName from '../PersonName';
 import { describeEntry } from './describeEntry';
 
-function Deed({ entry }) {
+function Deed({ entry, isWide }) {
   const { t } = useTranslator();
   const [isOpen, setIsOpen] = useState(false);
   const [brief, whole] = [describeEntry(entry, t), describeEntry(entry, t, Infinity)];
   return (
-    <View style={shared.row}>
-      <Text style={[shared.fill, styles.deed]}>{isOpen ? whole : brief}</Text>
+    <View style={isWide ? shared.row : styles.start}>
+      <Text style={[isWide && shared.fill, styles.deed]}>{isOpen ? whole : brief}</Text>
       {!isOpen && brief !== whole && (
         <Button variant="link" title={t('team.log.showAll')} onPress={() => setIsOpen(true)} />
       )}
@@ -29,13 +30,28 @@ function Deed({ entry }) {
 export default function LogTab({ team }) {
   const { t, formatMoment } = useTranslator();
   const log = useAuditLog();
+  const isWide = useIsWide();
 
   const when = ({ created_at }) => <Text variant="small">{formatMoment(created_at)}</Text>;
   // Members choose their own names, so the address says who it was.
   const who = ({ actor_id, actor_name: name }) => (
     <PersonName person={{ name, email: team.people.find(({ id }) => id === actor_id)?.email }} />
   );
-  const what = (entry) => <Deed entry={entry} />;
+  const what = (entry) => <Deed entry={entry} isWide={isWide} />;
+  const allThree = (entry) => (
+    <View style={styles.deed}>
+      {what(entry)}
+      {who(entry)}
+      {when(entry)}
+    </View>
+  );
+  const columns = isWide
+    ? [
+        { key: 'what', title: t('team.log.what'), width: 280, render: what },
+        { key: 'who', title: t('team.log.who'), width: 220, grow: 0, render: who },
+        { key: 'when', title: t('team.log.when'), width: 180, grow: 0, render: when },
+      ]
+    : [{ key: 'what', title: t('team.log.what'), render: allThree }];
 
   return (
     <Screen wide scroll={false}>
@@ -46,11 +62,7 @@ export default function LogTab({ team }) {
             rows={entries}
             rowKey={({ id }) => id}
             onEndReached={log.older.run}
-            columns={[
-              { key: 'what', title: t('team.log.what'), width: 280, render: what },
-              { key: 'who', title: t('team.log.who'), width: 220, grow: 0, render: who },
-              { key: 'when', title: t('team.log.when'), width: 180, grow: 0, render: when },
-            ]}
+            columns={columns}
           />
         )}
       </Loaded>
@@ -59,4 +71,7 @@ export default function LogTab({ team }) {
   );
 }
 
-const styles = StyleSheet.create({ deed: { paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  start: { alignItems: 'flex-start' },
+  deed: { paddingVertical: space.xs },
+});

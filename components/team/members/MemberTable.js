@@ -6,6 +6,7 @@ import Checkbox from '../../Checkbox';
 import DataTable from '../../DataTable';
 import EmptyState from '../../EmptyState';
 import Text from '../../Text';
+import { useIsWide } from '../../useIsWide';
 import PersonName from '../PersonName';
 import { shortList } from '../shortList';
 
@@ -25,6 +26,8 @@ const small = (text) => (
 
 export default function MemberTable({ team: { surveys, reports, now }, list }) {
   const { t, formatMoment, formatNumber } = useTranslator();
+  // On a phone the edge of the next column shows that the table goes on.
+  const nameWidth = useIsWide() ? 230 : 160;
   if (!list.rows.length) return <EmptyState icon="search" title={t('team.noMatch')} />;
 
   const choice = {
@@ -71,7 +74,7 @@ export default function MemberTable({ team: { surveys, reports, now }, list }) {
   }
 
   const facts = [
-    ['name', t('team.name'), 230, (person) => <PersonName person={person} />],
+    ['name', t('team.name'), nameWidth, (person) => <PersonName person={person} />],
     ['role', t('team.role'), 140, ({ role }) => small(t(`roles.${role}`))],
     ['state', t('team.members.state'), 140, state],
     ['surveys', t('team.surveys'), 170, assigned],
