@@ -7,6 +7,7 @@ import { TeamPage } from '../pages/TeamPage.js';
 import { expectAccessible } from '../support/accessibility.js';
 import { button, goOffline, goOnline, submitSignIn, text } from '../support/browser.js';
 import { expect, test } from '../support/fixtures.js';
+import { showBarcode } from '../support/showBarcode.js';
 
 test('a training room joins by code and is approved at once', async ({
   org,
@@ -45,7 +46,7 @@ test('a training room joins by code and is approved at once', async ({
     await expectAccessible(desk);
   });
 
-  await test.step('another signs in, mistypes, is declined and asks again', async () => {
+  await test.step('another signs in, mistypes, is declined and scans to ask again', async () => {
     await second.page.goto('/join');
     await button(second.page, 'I already have an account').click();
     await second.field('Your name').waitFor({ state: 'detached' });
@@ -55,7 +56,9 @@ test('a training room joins by code and is approved at once', async ({
     await second.askToJoin(link.split('/').at(-1).toLowerCase());
     await button(desk, 'Decline Trainee two').click();
     await expect(text(second.page, 'declined your request')).toBeVisible();
-    await second.askToJoin();
+    await showBarcode(second.page, 'QRCode', link);
+    await second.field('Join code').clear();
+    await button(second.page, 'Scan the QR code').click();
     await expect(text(desk, 'Used up')).toBeVisible();
   });
 
