@@ -43,6 +43,7 @@ export default function ResponseTable({ survey, selection, latest }) {
           rows={rows}
           rowKey={({ id }) => id}
           onEndReached={older.run}
+          onEndReachedThreshold={1}
           ListFooterComponent={hasMore && !older.error ? Loading : null}
           {...listProps}
         />

@@ -62,6 +62,7 @@ export default function LogTab({ team }) {
             rows={entries}
             rowKey={({ id }) => id}
             onEndReached={log.older.run}
+            onEndReachedThreshold={1}
             columns={columns}
           />
         )}

@@ -1,0 +1,2 @@
+/** A phone's lists never wait for idle time. */
+export function drawListsPromptly() {}
