@@ -1,8 +1,9 @@
 import { existsSync, readFileSync, statSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 import { promisify } from 'node:util';
+import { generateLanguageTable } from './generate/languageTable.js';
 import { runCommand, SetupProblem } from './lib/command.js';
-import { prepareProject } from './lib/install.js';
+import { installPackages } from './lib/install.js';
 
 // The command exits as soon as it returns, so a pipe must have taken all of the output.
 const print = (stream, lines) =>
@@ -24,7 +25,8 @@ runCommand(async () => {
   const missing = paths.find((path) => !existsSync(path) || statSync(path).isDirectory());
   if (missing) throw new SetupProblem(`There is no file ${missing}.`);
 
-  await prepareProject();
+  await installPackages();
+  await generateLanguageTable();
   const { checkFileSize } = await import('../utils/spreadsheet/index.js');
   const { describeFinding } = await import('../utils/xlsform/findings.js');
   const { importForm } = await import('../utils/xlsform/index.js');
