@@ -41,7 +41,7 @@ export function useLiveDocs(query) {
   );
 }
 
-/** `useLiveDocs` by way of `watchChanges`, for a long list. It waits while `query` is false. */
+/** `useLiveDocs` by way of `watchChanges`, for a long list. It waits while there is no `query`. */
 export function useLongList(query, stampField) {
   return useLive(
     useCallback(

@@ -1,38 +1,31 @@
-import { stampedAfter } from '../functions/contract/queries/team.js';
+import { stampedSince } from '../functions/contract/queries/team.js';
 import { watchDocs } from './database';
 
 /**
- * `watchDocs` for documents that are never deleted, and whose `field` the server stamps at each
- * write. The whole list comes once, and then only what is stamped later. A plain listener gets it
- * all again after a long break in the connection, and from the emulator at every change.
+ * `watchDocs` for many documents that are never deleted, and whose `field` the server stamps at
+ * each write. The whole list is read once, and only what is stamped from then on is watched.
  */
 export function watchChanges(query, field, onData, onError) {
   const byId = new Map();
-  let stopLater;
+  let isStopped = false;
+  let stop;
 
   function take(docs) {
-    const isFirst = !stopLater;
     for (const doc of docs) byId.set(doc.doc_id, doc);
-    if (isFirst || docs.length) onData([...byId.values()]);
+    onData([...byId.values()]);
   }
 
-  function takeWhole(docs) {
-    take(docs);
-    if (stopLater) return;
-    const stamps = docs.map((doc) => doc[field]).filter(Boolean);
-    const [latest = new Date(0)] = stamps.sort((a, b) => b.toMillis() - a.toMillis());
-    stopLater = watchDocs(stampedAfter(query, field, latest), takeLater, onError);
-  }
-
-  // The two listeners overlap, so that no write falls between them.
-  function takeLater(docs) {
-    stopWhole();
+  async function start() {
+    const docs = await (await import('./readLongList')).readLongList(query);
+    if (isStopped) return;
+    const latest = docs.reduce((most, doc) => Math.max(most, doc[field]?.toMillis() ?? 0), 0);
+    stop = watchDocs(stampedSince(query, field, new Date(latest)), take, onError);
     take(docs);
   }
 
-  const stopWhole = watchDocs(query, takeWhole, onError);
+  start().catch(onError);
   return () => {
-    stopWhole();
-    stopLater?.();
+    isStopped = true;
+    stop?.();
   };
 }

@@ -17,6 +17,12 @@ export function useOrgDocs(describe, argument) {
   return useLiveDocs(useMemo(() => describe(org_id, argument), [describe, org_id, argument]));
 }
 
+function useOrgList(describe, stampField) {
+  const { org_id } = useMember();
+  const query = useMemo(() => describe?.(org_id), [describe, org_id]);
+  return useLongList(query, stampField);
+}
+
 function useNow() {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -31,21 +37,12 @@ function useNow() {
  * not wait for the devices, so `reports` is undefined at first.
  */
 export function useTeam() {
-  const { org_id } = useMember();
-  const members = useLongList(
-    useMemo(() => membersOf(org_id), [org_id]),
-    'updated_at',
-  );
   const invitations = useOrgDocs(invitationsOf);
   const allSurveys = useOrgDocs(surveysOf);
   const requests = useOrgDocs(waitingRequestsOf);
-  const awaited = [members, invitations, allSurveys, requests];
-  const loading = awaited.some((state) => state.loading);
-  // All listeners share one stream, so asking for the devices at once would hold the list back.
-  const devices = useLongList(
-    useMemo(() => !loading && devicesOf(org_id), [loading, org_id]),
-    'reported_at',
-  );
+  // A listener waits out a lost connection, and a read would fail. So the reads follow one.
+  const members = useOrgList(requests.data && membersOf, 'updated_at');
+  const devices = useOrgList(members.data && devicesOf, 'reported_at');
   const now = useNow();
 
   const people = useMemo(
@@ -55,10 +52,11 @@ export function useTeam() {
   const surveys = useMemo(() => assignableSurveys(allSurveys.data ?? []), [allSurveys.data]);
   const reports = useMemo(() => devices.data && reportsByUser(devices.data), [devices.data]);
 
+  const awaited = [invitations, allSurveys, requests, members];
   const failed = [...awaited, devices].find(({ error }) => error);
   return (
     failed ?? {
-      loading,
+      loading: awaited.some(({ loading }) => loading),
       data: { people, surveys, requests: requests.data, reports, now },
     }
   );

@@ -30,10 +30,10 @@ export const joinRequestsBy = (userId) => ({
 export const surveysForAllOf = (orgId) => inOrg('surveys', orgId, ['assign_all', '==', true]);
 
 export const devicesOf = (orgId) => inOrg('devices', orgId);
-/** Those documents of `query` whose `field` is later than `moment`. */
-export const stampedAfter = (query, field, moment) => ({
+/** Those documents of `query` whose `field` is `moment` or later. */
+export const stampedSince = (query, field, moment) => ({
   ...query,
-  where: [...query.where, [field, '>', moment]],
+  where: [...query.where, [field, '>=', moment]],
 });
 
 export const countsOfMember = (orgId, memberId) =>

@@ -3,11 +3,11 @@ import * as queries from '../../../functions/contract/queries/team.js';
 import { isIndexed } from '../../support/indexes.js';
 
 test('every query of the team has its index', () => {
-  const { peopleWith, stampedAfter, ...others } = queries;
+  const { peopleWith, stampedSince, ...others } = queries;
   const all = [
     ...Object.values(others).map((describe) => describe('a', 'b')),
-    stampedAfter(queries.membersOf('org'), 'updated_at', new Date()),
-    stampedAfter(queries.devicesOf('org'), 'reported_at', new Date()),
+    stampedSince(queries.membersOf('org'), 'updated_at', new Date()),
+    stampedSince(queries.devicesOf('org'), 'reported_at', new Date()),
     ...['members', 'invitations'].flatMap((collection) =>
       ['id', 'email', 'role'].map((field) => peopleWith(collection, 'org', field, [])),
     ),
