@@ -2,8 +2,11 @@ import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 import { colors, RADIUS, shared, space, TOUCH_TARGET } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
+import { useTextScale } from './useTextScale';
 
 const TEXT_COLORS = { primary: 'onAccent', secondary: 'text', danger: 'danger', link: 'link' };
+
+const LARGE_TEXT = 1.5;
 
 export default function Button({
   title,
@@ -16,6 +19,8 @@ export default function Button({
   ...props
 }) {
   const color = TEXT_COLORS[variant];
+  // Large words need all the width, so the icon and the margins give way.
+  const isLarge = useTextScale() > LARGE_TEXT;
   return (
     <Pressable
       role="button"
@@ -25,6 +30,7 @@ export default function Button({
       style={({ pressed }) => [
         styles.button,
         styles[variant],
+        isLarge && styles.tight,
         pressed && styles.pressed,
         disabled && shared.disabled,
         style,
@@ -34,7 +40,7 @@ export default function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon name={icon} size={20} color={color} />
+        icon && !isLarge && <Icon name={icon} size={20} color={color} />
       )}
       <Text variant="strong" color={color} style={styles.title}>
         {title}
@@ -45,6 +51,7 @@ export default function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,6 +65,7 @@ const styles = StyleSheet.create({
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.outline },
   danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.danger },
   link: { paddingHorizontal: space.sm },
+  tight: { paddingHorizontal: space.sm },
   pressed: { opacity: 0.65 },
-  title: { flexShrink: 1, textAlign: 'center' },
+  title: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

@@ -5,6 +5,9 @@ const BYTE_UNITS = ['bytes', 'kilobytes', 'megabytes', 'gigabytes'];
 
 const toDate = (moment) => moment.toDate?.() ?? new Date(moment);
 
+// An Arabic date has direction marks, which would scramble it inside a sentence left in English.
+const isolated = (date) => (date.includes('\u200F') ? `\u2067${date}\u2069` : date);
+
 function lazily(make) {
   let made;
   return () => (made ??= make());
@@ -33,12 +36,10 @@ export function createTranslator(language) {
     /** January is 1. */
     formatMonth: (month) => months().format(new Date(2000, month - 1, 15)),
     /** A moment is milliseconds, ISO text, a Date or a Firestore timestamp. */
-    formatDay: (moment) => days().format(toDate(moment)),
+    formatDay: (moment) => isolated(days().format(toDate(moment))),
     /** A line never breaks between a time and its AM. */
     formatMoment: (moment) =>
-      moments()
-        .format(toDate(moment))
-        .replace(/(:\d\d) /, '$1\u00A0'),
+      isolated(moments().format(toDate(moment))).replace(/(:\d\d) /, '$1\u00A0'),
 
     formatBytes(bytes) {
       const power = Math.min(Math.floor(Math.log10(Math.max(bytes, 1)) / 3), BYTE_UNITS.length - 1);

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFill } from '../../stores/fill/context';
 import { progressAt } from '../../stores/fill/pages';
 import { useTranslator } from '../../stores/settings';
-import { shared, space } from '../../theme';
+import { BAR_TEXT_SCALE, shared, space } from '../../theme';
 import Icon from '../Icon';
 import Text from '../Text';
 import { useSettled } from './useSettled';
@@ -17,7 +17,11 @@ function SavedMark() {
   return (
     <View style={styles.saved}>
       {isSaved && <Icon name="checkmark-circle" size={16} color="success" />}
-      <Text variant="small" color={isSaved ? 'success' : 'muted'}>
+      <Text
+        variant="small"
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        color={isSaved ? 'success' : 'muted'}
+      >
         {isSaved ? t('fill.saved') : t('fill.saving')}
       </Text>
     </View>
@@ -39,7 +43,12 @@ export default function PageStatus({ isPreview }) {
   return (
     <View>
       <View style={shared.row}>
-        <Text variant="small" color="muted" style={shared.fill}>
+        <Text
+          variant="small"
+          color="muted"
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          style={shared.fill}
+        >
           {page.size ? t('fill.place', { place, total }) : ' '}
         </Text>
         {isStored && !isPreview && <SavedMark />}

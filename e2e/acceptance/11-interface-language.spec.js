@@ -15,8 +15,8 @@ const NOT_INTERFACE = [
   // What Thai also writes in Latin letters.
   /\b(UTC|Excel|CSV|XLSX|XLSForm|ZIP|GPS|QR|PMTiles|Mapbox|[KMG]B)\b|\.(xlsx|csv|pmtiles)\b/g,
   /English|Español|Français|Português|Kiswahili|Lao|\blo\b/gi,
-  // The fixed names of a workbook's sheets and columns.
-  /ชีต survey|value, label, district|“translation”/g,
+  // The fixed names of a workbook's sheets and columns, and the keys in examples.
+  /ชีต survey|value, label, district|“translation”|\$\{\w+\}/g,
 ];
 
 // Runs in the page: all that is shown, and all that a screen reader would say.

@@ -13,7 +13,8 @@ test("text follows the browser's setting", async ({ openPhone }) => {
   await expect(page.getByText('Create account')).toHaveCSS('font-size', '32px');
 });
 
+// In French, whose longer words overflow where English still fits.
 for (const area of PHONE_AREAS) {
   test(`${area} screens hold at 200% text on the smallest phone`, ({ org, openPhone }) =>
-    tour(area, { org, openPhone }, { inspect: expectToFit }));
+    tour(area, { org, openPhone }, { language: 'fr', inspect: expectToFit }));
 }
