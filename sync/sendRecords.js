@@ -5,7 +5,8 @@ import { AppError } from '../utils/AppError';
 const REPLY_MS = 60_000;
 // A call tells nothing of its body on the way up, so that gets the time it would take at 8 kbit/s.
 const SLOWEST_BYTES_PER_MS = 1;
-const QUICK_MS = 2000;
+const USUAL_BATCH = 20;
+const QUICK_MS_A_RECORD = 100;
 const OVERLAPPING_CALLS = 3;
 
 export const sizeOf = (items) => items.reduce((sum, { bytes }) => sum + bytes, 0);
@@ -22,7 +23,7 @@ function outcomeOf(record, results) {
 /** Sends records in batches, which shrink on a link that keeps dropping and grow on a good one. */
 export function recordSender(server, clock) {
   let isQuick = false;
-  let batchRecords = LIMITS.batchRecords;
+  let batchRecords = USUAL_BATCH;
 
   async function submit(records) {
     const timeout = REPLY_MS + sizeOf(records) / SLOWEST_BYTES_PER_MS;
@@ -37,7 +38,9 @@ export function recordSender(server, clock) {
   }
 
   return {
-    isTooLarge: (records) => records.length > batchRecords || sizeOf(records) > LIMITS.batchBytes,
+    isTooLarge: (records) =>
+      records.length > (isQuick ? LIMITS.batchRecords : batchRecords) ||
+      sizeOf(records) > LIMITS.batchBytes,
 
     /** How many calls may still be running when the next starts. A thin link takes one at a time. */
     overlap: () => (isQuick ? OVERLAPPING_CALLS : 0),
@@ -47,8 +50,9 @@ export function recordSender(server, clock) {
       const start = clock.now();
       try {
         const results = await submit(records);
-        batchRecords = Math.min(batchRecords * 2, LIMITS.batchRecords);
-        isQuick = records.length === LIMITS.batchRecords && clock.now() - start < QUICK_MS;
+        batchRecords = Math.min(batchRecords * 2, USUAL_BATCH);
+        isQuick =
+          records.length >= USUAL_BATCH && clock.now() - start < records.length * QUICK_MS_A_RECORD;
         return records.map((record) => outcomeOf(record, results));
       } catch (error) {
         isQuick = false;

@@ -41,7 +41,7 @@ export const LIMITS = {
   exportSeconds: 1800,
   backupBytes: 2000 * MB,
 
-  batchRecords: 20,
+  batchRecords: 100,
   batchBytes: 1 * MB,
 
   translationBytes: 900 * KB,

@@ -1,6 +1,7 @@
+import { hash } from 'node:crypto';
 import { z } from 'zod';
 import { Refusal } from '../contract/refusals/index.js';
-import { hashRecord } from '../contract/submissionRecord.js';
+import { recordContent } from '../contract/submissionRecord.js';
 import { id, parseInput } from '../core/inputs.js';
 import { LIMITS } from '../engine/limits.js';
 
@@ -57,6 +58,6 @@ const schema = z.object({
 /** Checks a record's shape, size and hash. What its answers say is never a reason to refuse it. */
 export function parseRecord(input) {
   const record = parseInput(schema, input);
-  if (hashRecord(record) !== record.hash) throw new Refusal('record_altered');
+  if (hash('sha256', recordContent(record)) !== record.hash) throw new Refusal('record_altered');
   return record;
 }

@@ -12,25 +12,25 @@ const noting = (batches, fate) => (request) => {
   return onSubmit(fate)(request);
 };
 
-test('records go oldest first, twenty or a megabyte at a time', async () => {
+test('records go oldest first, twenty, then a hundred or a megabyte at a time', async () => {
   const { phone, interview, serverTotal } = await fieldTrip();
   phone.sync.stop();
-  const names = Array.from({ length: 43 }, (_, index) => `Person ${index}`);
-  for (const name of names.slice(0, 40)) await interview(name);
-  for (const name of names.slice(40))
+  const names = Array.from({ length: 123 }, (_, index) => `Person ${index}`);
+  for (const name of names.slice(0, 120)) await interview(name);
+  for (const name of names.slice(120))
     await interview(name, { saved: { name: 'ก'.repeat(150_000) } });
   await phone.restart();
 
   const batches = [];
   await phone.link.drain(noting(batches));
-  expect(batches.map(({ length }) => length)).toEqual([20, 20, 2, 1]);
-  expect([batches.flat(), await serverTotal()]).toEqual([names, 43]);
+  expect(batches.map(({ length }) => length)).toEqual([20, 100, 2, 1]);
+  expect([batches.flat(), await serverTotal()]).toEqual([names, 123]);
 });
 
 test('calls overlap once the link has proved quick, and stop doing so when it drops', async () => {
   const { phone, interview, sync, serverTotal } = await fieldTrip();
   phone.sync.stop();
-  for (let count = 0; count < 130; count += 1) await interview(`Person ${count}`);
+  for (let count = 0; count < 450; count += 1) await interview(`Person ${count}`);
   await phone.restart();
 
   const atOnce = [];
@@ -41,12 +41,12 @@ test('calls overlap once the link has proved quick, and stop doing so when it dr
   }
   await phone.link.drain(fateOf);
   expect([atOnce, phone.state.sending]).toEqual([[1, 4, 3, 2, 1], {}]);
-  expect(phone.workspace.queue.list()).toMatchObject(Array(110).fill({ attempts: 0 }));
+  expect(phone.workspace.queue.list()).toMatchObject(Array(430).fill({ attempts: 0 }));
 
   await sync(fateOf);
-  // Batches of 2, 4, 8, 16 and 20 go alone, and then the last three together.
-  expect(atOnce.slice(5)).toEqual([1, 1, 1, 1, 1, 3, 2, 1]);
-  expect([phone.workspace.queue.list(), await serverTotal()]).toEqual([[], 130]);
+  // Batches of 2, 4, 8, 16 and 20 go alone, and then the last four together.
+  expect(atOnce.slice(5)).toEqual([1, 1, 1, 1, 1, 4, 3, 2, 1]);
+  expect([phone.workspace.queue.list(), await serverTotal()]).toEqual([[], 450]);
 });
 
 test('ten records of five photos cross a link that drops every third reply', async () => {
