@@ -2,8 +2,9 @@ import { buildSync } from 'esbuild';
 import { ANSWERS } from '../../../functions/engine/messages.js';
 import dashboardRoutes from '../../../navigation/routes/dashboard.js';
 
+// Each main entry point, then its workers, which nothing imports.
 const APP = ['App.js', 'utils/xlsform/importWorker.js'];
-const SERVER = 'functions/index.js';
+const SERVER = ['functions/index.js', 'functions/exports/writerThread.js'];
 const STAFF_FUNCTIONS = ['exports', 'surveys', 'translations'].map((name) => `./${name}/index.js`);
 const STAFF_SCREENS = dashboardRoutes
   .filter(({ access }) => !access.includes('enumerator'))
@@ -60,9 +61,9 @@ function askingIn(code) {
 
 // The catalogues name every code, so only the code around them shows which are raised.
 const CATALOGUES = ['*/refusals/index.js', '*/messages.js'];
-const everything = reachedFrom([...APP, SERVER], CATALOGUES);
+const everything = reachedFrom([...APP, ...SERVER], CATALOGUES);
 const forEnumerators = askingIn(
-  reachedFrom([APP[0], SERVER], [...CATALOGUES, ...STAFF_SCREENS, ...STAFF_FUNCTIONS]),
+  reachedFrom([APP[0], SERVER[0]], [...CATALOGUES, ...STAFF_SCREENS, ...STAFF_FUNCTIONS]),
 );
 
 export const isUsed = askingIn(everything);
