@@ -15,7 +15,8 @@ export async function emulatorMails() {
 
 /** Prints the link of each new mail, for as long as the command runs. */
 export async function printMails() {
-  const printed = new Set();
+  // The demo's own invitations have been accepted already.
+  const printed = new Set((await emulatorMails()).map(({ oobLink }) => oobLink));
   while (true) {
     await setTimeout(1000);
     for (const { requestType, email, oobLink } of await emulatorMails()) {
