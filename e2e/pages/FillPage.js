@@ -74,5 +74,7 @@ export class FillPage {
     await this.review();
     await this.finalizeButton.click();
     await this.finalizeButton.waitFor({ state: 'hidden' });
+    // The address changes a moment after the screen, and a reload would go back to the old one.
+    await expect(this.page).not.toHaveURL(/\/fill\//);
   }
 }
