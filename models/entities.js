@@ -1,12 +1,7 @@
 import pLimit from 'p-limit';
-import { foldText } from '../utils/foldText';
+import { sortKey } from '../utils/entityOrder';
 import { skipUnreadable } from './damaged';
 import { entityPages } from './entityPages';
-
-// Each run of digits gains a mark of its length, so that "House 9" comes before "House 10".
-const sortKey = (label) =>
-  foldText(label).replace(/\d+/g, (digits) => String.fromCharCode(47 + digits.length) + digits);
-const compare = (a, b) => (a < b ? -1 : Number(a > b));
 
 const fromRow = ([id, sort_key, label, lat, lon, visit_count, last_visit_at]) => ({
   id,
@@ -53,7 +48,7 @@ export function entityFiles({ files, folder, onChange }, { submissions, forms, l
   }
 
   return {
-    /** Each `{ id, label, lat, lon, visit_count, last_visit_at, unsent }`, in order of label. */
+    /** Each `{ id, sort_key, label, lat, lon, visit_count, last_visit_at, unsent }`, unsorted. */
     async list(surveyId) {
       const [rows, visits] = await Promise.all([
         withPages(surveyId, (pages) => pages.current()),
@@ -78,9 +73,7 @@ export function entityFiles({ files, folder, onChange }, { submissions, forms, l
         entity.unsent ||= status !== 'synced';
         visited.set(entity_id, entity);
       }
-      return Array.from(rows.values(), (row) => visited.get(row[0]) ?? fromRow(row)).sort((a, b) =>
-        compare(a.sort_key, b.sort_key),
-      );
+      return Array.from(rows.values(), (row) => visited.get(row[0]) ?? fromRow(row));
     },
 
     /** `{ id, label, baseline }`, or null. A later visit adds only answers that the baseline lacks. */
@@ -103,8 +96,7 @@ export function entityFiles({ files, folder, onChange }, { submissions, forms, l
     /** Stores the server's documents, and only then the download's `progress`. */
     async store(surveyId, documents, progress) {
       const listed = documents.filter(({ baseline }) => baseline);
-      // Sorted pages make the sorting of the whole list a quick merge.
-      const rows = listed.map(toRow).sort(([, a], [, b]) => compare(a, b));
+      const rows = listed.map(toRow);
       const baselines = Object.fromEntries(listed.map(({ id, baseline }) => [id, baseline]));
       await withPages(surveyId, (pages) => pages.append(rows, baselines, progress));
     },

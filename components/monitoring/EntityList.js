@@ -16,10 +16,13 @@ import Screen from '../Screen';
 import TextField from '../TextField';
 import EntityItem from './EntityItem';
 
+const FIRST_ROWS = 200;
+
 function Matches({ surveyId, entities, query }) {
   const { t } = useTranslator();
   const search = useMemo(() => createEntitySearch(entities), [entities]);
-  const matches = useMemo(() => search(query), [search, query]);
+  const [limit, setLimit] = useState(FIRST_ROWS);
+  const matches = useMemo(() => search(query, limit), [search, query, limit]);
   const isPartial = useField(({ parts }) => parts[surveyId]?.entities?.ready === false);
   return (
     <FlatList
@@ -27,6 +30,7 @@ function Matches({ surveyId, entities, query }) {
       data={matches}
       renderItem={({ item }) => <EntityItem surveyId={surveyId} entity={item} />}
       windowSize={5}
+      onEndReached={() => matches.length === limit && setLimit(2 * limit)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       ListHeaderComponent={

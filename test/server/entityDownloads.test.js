@@ -1,6 +1,7 @@
 import { Timestamp } from 'firebase-admin/firestore';
 import { readDoc } from '../../functions/core/database.js';
 import { entitiesStep } from '../../sync/entitiesStep';
+import { byLabel } from '../../utils/entityOrder.js';
 import { fieldTrip, photoForm } from '../support/device/fieldTrip.js';
 import { emulatorDatabase, simulatedPhone } from '../support/device/simulatedPhone.js';
 
@@ -28,9 +29,9 @@ async function twoPhones() {
     await other.link.drain();
   }
   const visitsOn = async ({ workspace }) =>
-    (await workspace.entities.list(trip.survey_id)).map(
-      (entity) => `${entity.label}: ${entity.visit_count}`,
-    );
+    (await workspace.entities.list(trip.survey_id))
+      .sort(byLabel)
+      .map((entity) => `${entity.label}: ${entity.visit_count}`);
   return { ...trip, colleague, other, syncOther, visitsOn, downloaded };
 }
 

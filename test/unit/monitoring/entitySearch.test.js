@@ -1,8 +1,12 @@
+import { sortKey } from '../../../utils/entityOrder.js';
 import { createEntitySearch } from '../../../utils/entitySearch.js';
 
 const crowd = Array.from({ length: 3000 }, (_, index) => `Household ${3000 - index}`);
 const search = createEntitySearch(
-  [...crowd, 'Puits de Kérou', 'บ้านหนองน้ำใส', 'River Bend (north)'].map((label) => ({ label })),
+  [...crowd, 'Puits de Kérou', 'บ้านหนองน้ำใส', 'River Bend (north)'].map((label) => ({
+    label,
+    sort_key: sortKey(label),
+  })),
 );
 
 test.each([
@@ -14,9 +18,10 @@ test.each([
   ['(north', 'River Bend (north)'],
   ['น้ำใส', 'บ้านหนองน้ำใส'],
 ])('%s finds %s first', (query, label) => {
-  expect(search(query)[0]).toEqual({ label });
+  expect(search(query)[0].label).toBe(label);
 });
 
-test('no query gives all, and a stranger none', () => {
-  expect([search(' ').length, search('zzyzx').length]).toEqual([3003, 0]);
+test('no query gives the first by label, and a stranger none', () => {
+  expect(search('', 2).map(({ label }) => label)).toEqual(['Household 1', 'Household 2']);
+  expect([search(' ', 5000).length, search('zzyzx').length]).toEqual([3003, 0]);
 });
