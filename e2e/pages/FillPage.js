@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { button, text } from '../support/browser.js';
 
 /** Form fill, in the English interface. `scope` is a page, or the frame of a preview. */
