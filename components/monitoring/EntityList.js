@@ -7,7 +7,7 @@ import { useField } from '../../stores/field';
 import { useTranslator } from '../../stores/settings';
 import { useEntities } from '../../stores/useEntities';
 import { shared, space } from '../../theme';
-import { searchEntities } from '../../utils/entitySearch';
+import { createEntitySearch } from '../../utils/entitySearch';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
 import Loaded from '../Loaded';
@@ -20,8 +20,9 @@ const FIRST_ROWS = 200;
 
 function Matches({ surveyId, entities, query }) {
   const { t } = useTranslator();
+  const search = useMemo(() => createEntitySearch(entities), [entities]);
   const [limit, setLimit] = useState(FIRST_ROWS);
-  const matches = useMemo(() => searchEntities(entities, query, limit), [entities, query, limit]);
+  const matches = useMemo(() => search(query, limit), [search, query, limit]);
   const isPartial = useField(({ parts }) => parts[surveyId]?.entities?.ready === false);
   return (
     <FlatList
