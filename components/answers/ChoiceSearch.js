@@ -7,10 +7,12 @@ import { colors, shared, space, TOUCH_TARGET, typography } from '../../theme';
 import { directionOf } from '../../utils/languages';
 import Button from '../Button';
 import Icon from '../Icon';
+import { rowsSpacedBy } from '../rowsSpacedBy';
 import Text from '../Text';
 import { useCoveredEdges } from '../useCoveredEdges';
 import { useChoiceMatches } from './useChoiceMatches';
 
+const SPACED = rowsSpacedBy(space.sm);
 const SearchIcon = () => <Icon name="search" />;
 
 /** A field that opens a list of any length over the whole screen, with a search above it. */
@@ -77,8 +79,8 @@ export default function ChoiceSearch({ multiple, chosen, renderChoice, ...props 
         keyboardShouldPersistTaps: 'handled',
         automaticallyAdjustKeyboardInsets: true,
         windowSize: 3,
-        // The picker's own is new at every key, which would draw the whole list again.
-        ItemSeparatorComponent: null,
+        // The picker's own separator is new at every key, which would draw the whole list again.
+        ...SPACED,
         contentContainerStyle: [shared.column, styles.list],
         ListHeaderComponent: (
           <Text variant="label" numberOfLines={2}>
@@ -110,5 +112,5 @@ const styles = StyleSheet.create({
   // The picker wraps our button in its own, which has no role. Hidden, that one takes no focus.
   aroundDone: Platform.select({ web: { visibility: 'hidden' }, default: {} }),
   done: { minWidth: TOUCH_TARGET, ...Platform.select({ web: { visibility: 'visible' } }) },
-  list: { gap: space.sm, padding: space.sm },
+  list: { padding: space.sm },
 });

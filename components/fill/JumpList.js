@@ -6,10 +6,12 @@ import { colors, shared, space } from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
 import Dialog from '../Dialog';
+import { rowsSpacedBy } from '../rowsSpacedBy';
 import Text from '../Text';
 import TallyBadge, { isComplete } from './TallyBadge';
 import { nameAt } from './wording';
 
+const SPACED = rowsSpacedBy(space.sm);
 const DEEPEST_INDENT = 3;
 
 export default function JumpList() {
@@ -43,17 +45,16 @@ export default function JumpList() {
       actions={<Button variant="secondary" title={t('fill.toReview')} onPress={goToReview} />}
     >
       <FlatList
+        {...SPACED}
         data={outlineOf(interview, pages)}
         renderItem={renderEntry}
         windowSize={5}
-        contentContainerStyle={styles.list}
       />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { gap: space.sm },
   entry: { justifyContent: 'space-between', gap: space.xs, padding: space.md },
   current: { backgroundColor: colors.accentSoft },
 });

@@ -12,10 +12,12 @@ import Button from '../Button';
 import EmptyState from '../EmptyState';
 import Loaded from '../Loaded';
 import Notice from '../Notice';
+import { rowsSpacedBy } from '../rowsSpacedBy';
 import Screen from '../Screen';
 import TextField from '../TextField';
 import EntityItem from './EntityItem';
 
+const SPACED = rowsSpacedBy(space.sm);
 const FIRST_ROWS = 200;
 
 function Matches({ surveyId, entities, query }) {
@@ -26,6 +28,7 @@ function Matches({ surveyId, entities, query }) {
   const isPartial = useField(({ parts }) => parts[surveyId]?.entities?.ready === false);
   return (
     <FlatList
+      {...SPACED}
       key={query}
       data={matches}
       renderItem={({ item }) => <EntityItem surveyId={surveyId} entity={item} />}
@@ -93,5 +96,5 @@ export default function EntityList({ surveyId }) {
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: space.lg, marginVertical: space.md },
-  list: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  list: { flexGrow: 1, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

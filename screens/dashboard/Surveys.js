@@ -4,6 +4,7 @@ import Button from '../../components/Button';
 import Checkbox from '../../components/Checkbox';
 import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';
+import { rowsSpacedBy } from '../../components/rowsSpacedBy';
 import Screen from '../../components/Screen';
 import NewSurveyDialog from '../../components/surveys/NewSurveyDialog';
 import SurveyActions from '../../components/surveys/SurveyActions';
@@ -14,6 +15,8 @@ import { useMember } from '../../stores/session';
 import { useTranslator } from '../../stores/settings';
 import { useSurveyList } from '../../stores/surveys';
 import { shared, space } from '../../theme';
+
+const SPACED = rowsSpacedBy(space.sm);
 
 export default function Surveys({ navigation }) {
   const { t } = useTranslator();
@@ -70,6 +73,7 @@ export default function Surveys({ navigation }) {
             noSurveys
           ) : (
             <FlatList
+              {...SPACED}
               data={rows}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.list}
@@ -87,7 +91,7 @@ export default function Surveys({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: space.sm, padding: space.lg },
+  list: { flexGrow: 1, padding: space.lg },
   tools: { columnGap: space.lg, marginBottom: space.sm },
   waysToStart: { justifyContent: 'center' },
   search: { flexGrow: 1, flexBasis: 140 },

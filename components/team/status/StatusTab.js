@@ -1,16 +1,19 @@
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { fieldStatusOf, filterPeople, SILENT_DAYS } from '../../../models/roster';
 import { useTranslator } from '../../../stores/settings';
 import { space } from '../../../theme';
 import EmptyState from '../../EmptyState';
 import Loading from '../../Loading';
+import { rowsSpacedBy } from '../../rowsSpacedBy';
 import Screen from '../../Screen';
 import Text from '../../Text';
 import SearchField from '../SearchField';
 import SurveyFilter from '../SurveyFilter';
 import Toolbar from '../Toolbar';
 import StatusCard from './StatusCard';
+
+const SPACED = rowsSpacedBy(space.sm);
 
 export default function StatusTab({ team: { people, surveys, reports, now }, surveyId, onSurvey }) {
   const { t } = useTranslator();
@@ -43,13 +46,13 @@ export default function StatusTab({ team: { people, surveys, reports, now }, sur
         <>
           <Text variant="strong">{t('team.status.totals', totals)}</Text>
           <FlatList
+            {...SPACED}
             tabIndex={0}
             data={rows}
             keyExtractor={({ member }) => member.id}
             renderItem={({ item }) => <StatusCard {...item} surveys={followed} />}
             initialNumToRender={6}
             windowSize={3}
-            contentContainerStyle={styles.list}
           />
         </>
       ) : (
@@ -62,5 +65,3 @@ export default function StatusTab({ team: { people, surveys, reports, now }, sur
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: space.sm } });
